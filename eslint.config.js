@@ -1,0 +1,43 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const forbidImports = (group, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
+});
+
+export default defineConfig([
+  globalIgnores(['web', 'data', 'test-results', 'app/.expo', 'app/android', 'app/ios']),
+  js.configs.recommended,
+  expo,
+  {
+    rules: {
+      'import/named': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      // Apostrophes in React Native text need no escaping.
+      'react/no-unescaped-entities': 'off',
+    },
+  },
+  {
+    files: ['server/**', 'scripts/**', 'bench/**', 'dev/**', 'test/**', '**/*.config.js'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['rules/**'],
+    rules: forbidImports(['**/app/**', '**/server/**'], 'Rules depend on neither side.'),
+  },
+  {
+    files: ['app/**', 'server/**'],
+    rules: forbidImports(['**/dev/**', '**/test/**'], 'The product works without dev/ and test/.'),
+  },
+  {
+    files: ['app/screens/**', 'app/components/**'],
+    rules: forbidImports(
+      ['axios', '**/api/**', '**/dev/**', '**/test/**'],
+      'Screens reach the server through a hook or a store.'
+    ),
+  },
+]);
