@@ -1,0 +1,58 @@
+import * as z from 'zod';
+import { PRIORITIES, STATUSES } from '../tasks.js';
+import {
+  blankAsNull,
+  id,
+  instant,
+  line,
+  oneOf,
+  paragraph,
+  verbatim,
+  wholeNumber,
+} from './fields.js';
+
+const NOTE_MAX = 1000;
+
+export const note = paragraph({ max: NOTE_MAX });
+
+export const taskFields = z.strictObject({
+  title: line({ min: 3, max: 120, missing: 'Enter a title.' }),
+  instructions: paragraph({ max: 4000 }),
+  priority: oneOf(PRIORITIES),
+  dueAt: instant,
+  assigneeId: id('Choose who does this task.'),
+});
+
+const requestId = verbatim({ min: 1, max: 100, missing: 'Must be text.' }).optional();
+
+export const newTask = taskFields.extend({
+  instructions: taskFields.shape.instructions.default(''),
+  priority: taskFields.shape.priority.default('normal'),
+  requestId,
+});
+
+export const taskPatch = taskFields.partial().extend({ updatedAt: instant, requestId });
+
+const NOT_A_PERCENT = 'Enter a whole number from 0 to 100.';
+
+const percent = z
+  .union([z.number(), z.string().trim().regex(/^\d+$/, NOT_A_PERCENT)], NOT_A_PERCENT)
+  .transform((value) => Number(value))
+  .pipe(wholeNumber(0, 100));
+
+const versioned = { text: blankAsNull(note).optional(), updatedAt: instant, requestId };
+
+export const newEvent = z.discriminatedUnion(
+  'type',
+  [
+    z.strictObject({ type: z.literal('status'), toValue: oneOf(STATUSES), ...versioned }),
+    z.strictObject({ type: z.literal('progress'), toValue: percent, ...versioned }),
+    z.strictObject({
+      type: z.literal('comment'),
+      text: paragraph({ min: 1, max: NOTE_MAX, missing: 'Write a comment.' }),
+      updatedAt: instant.optional(),
+      requestId,
+    }),
+  ],
+  'Must be one of: status, progress, comment.'
+);
