@@ -1,24 +1,15 @@
 import * as z from 'zod';
-import { email, line, verbatim } from './fields.js';
-import { orgFields } from './org.js';
-import { personFields } from './person.js';
+import { INPUTS } from '../inputs.js';
+import { email, typed } from './fields.js';
 
-export const CODE_DIGITS = 8;
-export const CODE_MINUTES = 10;
-export const PASSWORD_MIN = 15;
-const PASSWORD_MAX = 128;
-
-/** A sign-in or setup code without the spaces, dashes and case that it was typed with. */
-export const bareCode = (code) => code.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
-
-const knownPassword = verbatim({ min: 1, max: PASSWORD_MAX, missing: 'Enter your password.' });
+export { bareCode, CODE_DIGITS, CODE_MINUTES, PASSWORD_MIN } from '../inputs.js';
 
 export const signInFields = z.strictObject({
   email,
-  code: line({ min: 1, max: 40, missing: 'Enter the code.' }).transform(bareCode),
-  password: knownPassword,
-  organizationName: orgFields.shape.name,
-  name: personFields.shape.name,
+  code: typed(INPUTS.code),
+  password: typed(INPUTS.password),
+  organizationName: typed(INPUTS.orgName),
+  name: typed(INPUTS.personName),
 });
 
 export const codeRequest = signInFields.pick({ email: true });
@@ -31,6 +22,6 @@ export const signIn = signInFields
   });
 
 export const passwordChange = z.strictObject({
-  password: verbatim({ min: PASSWORD_MIN, max: PASSWORD_MAX, missing: 'Enter a password.' }),
-  currentPassword: knownPassword.optional(),
+  password: typed(INPUTS.newPassword),
+  currentPassword: typed(INPUTS.password).optional(),
 });

@@ -1,11 +1,12 @@
 import * as z from 'zod';
-import { flag, line, wholeNumber } from './fields.js';
+import { INPUTS } from '../inputs.js';
+import { flag, typed, wholeNumber } from './fields.js';
 
 export const orgFields = z.strictObject({
-  name: line({ min: 1, max: 80, missing: "Enter your organization's name." }),
+  name: typed(INPUTS.orgName),
   managerCanDeleteTasks: flag,
   managerCanCreateEmployees: flag,
-  reminderLeadHours: wholeNumber(1, 168),
+  reminderLeadHours: wholeNumber(INPUTS.reminderLeadHours.min, INPUTS.reminderLeadHours.max),
 });
 
 export const orgPatch = orgFields.partial();

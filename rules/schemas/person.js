@@ -1,14 +1,15 @@
 import * as z from 'zod';
+import { INPUTS } from '../inputs.js';
 import { ROLES } from '../people.js';
-import { blankAsNull, email, flag, id, line, oneOf } from './fields.js';
+import { blankAsNull, email, flag, id, oneOf, typed } from './fields.js';
 
 export const personFields = z.strictObject({
-  name: line({ min: 1, max: 60, missing: 'Enter a name.' }),
+  name: typed(INPUTS.personName),
   email,
   role: oneOf(ROLES),
   supervisorId: id().nullable(),
-  jobTitle: blankAsNull(line({ max: 80 })),
-  phoneExtension: blankAsNull(line({ max: 20 })),
+  jobTitle: blankAsNull(typed(INPUTS.jobTitle)),
+  phoneExtension: blankAsNull(typed(INPUTS.phoneExtension)),
 });
 
 export const newPerson = personFields

@@ -1,29 +1,17 @@
 import * as z from 'zod';
+import { INPUTS } from '../inputs.js';
 import { PRIORITIES, STATUSES } from '../tasks.js';
-import {
-  blankAsNull,
-  id,
-  instant,
-  line,
-  oneOf,
-  paragraph,
-  verbatim,
-  wholeNumber,
-} from './fields.js';
-
-const NOTE_MAX = 1000;
-
-export const note = paragraph({ max: NOTE_MAX });
+import { blankAsNull, id, instant, oneOf, typed, verbatim, wholeNumber } from './fields.js';
 
 export const taskFields = z.strictObject({
-  title: line({ min: 3, max: 120, missing: 'Enter a title.' }),
-  instructions: paragraph({ max: 4000 }),
+  title: typed(INPUTS.title),
+  instructions: typed(INPUTS.instructions),
   priority: oneOf(PRIORITIES),
   dueAt: instant,
   assigneeId: id('Choose who does this task.'),
 });
 
-const requestId = verbatim({ min: 1, max: 100, missing: 'Must be text.' }).optional();
+const requestId = verbatim({ min: 1, max: 100 }).optional();
 
 export const newTask = taskFields.extend({
   instructions: taskFields.shape.instructions.default(''),
@@ -40,7 +28,11 @@ const percent = z
   .transform((value) => Number(value))
   .pipe(wholeNumber(0, 100));
 
-const versioned = { text: blankAsNull(note).optional(), updatedAt: instant, requestId };
+const versioned = {
+  text: blankAsNull(typed(INPUTS.note)).optional(),
+  updatedAt: instant,
+  requestId,
+};
 
 export const newEvent = z.discriminatedUnion(
   'type',
@@ -49,7 +41,7 @@ export const newEvent = z.discriminatedUnion(
     z.strictObject({ type: z.literal('progress'), toValue: percent, ...versioned }),
     z.strictObject({
       type: z.literal('comment'),
-      text: paragraph({ min: 1, max: NOTE_MAX, missing: 'Write a comment.' }),
+      text: typed(INPUTS.comment),
       updatedAt: instant.optional(),
       requestId,
     }),
