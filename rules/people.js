@@ -30,3 +30,6 @@ function managedFields(actor, person) {
 /** The set of fields of `person` that `actor` may change. */
 export const editableFields = (actor, person) =>
   new Set([...managedFields(actor, person), ...(actor.id === person.id ? OWN_FIELDS : [])]);
+
+/** Whoever manages a person may send their invitation again. */
+export const canInvite = (actor, person) => managedFields(actor, person).length > 0;

@@ -13,7 +13,8 @@ export const MOVES = {
   cancel: { from: [...OPEN_STATUSES, 'done'], to: 'cancelled', by: isReviewer },
 };
 
-const WORKING_STATUSES = ['todo', 'in_progress', 'blocked'];
+/** The statuses in which the work is in the hands of its assignee. */
+export const WORKING_STATUSES = ['todo', 'in_progress', 'blocked'];
 
 /** The name of the move between two statuses, or undefined when there is none. */
 export const moveBetween = (from, to) =>

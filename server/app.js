@@ -1,0 +1,79 @@
+import { fileURLToPath } from 'node:url';
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
+import Fastify from 'fastify';
+import { reachableUrl } from './addresses.js';
+import { authRoutes } from './auth/routes.js';
+import { dashboardRoutes } from './dashboard/routes.js';
+import { guardRoutes } from './http/access.js';
+import { answerError, answerNotFound } from './http/errorHandler.js';
+import { healthRoutes } from './http/health.js';
+import { BODY_LIMIT_KB, readInputAsJson } from './http/input.js';
+import { loggerOptions } from './http/logging.js';
+import { sendSecurityHeaders } from './http/securityHeaders.js';
+import { compileSerializer } from './http/serializer.js';
+import { webAppRoutes } from './http/webApp.js';
+import { notificationRoutes } from './notifications/routes.js';
+import { orgRoutes } from './org/routes.js';
+import { peopleRoutes } from './people/routes.js';
+import { taskRoutes } from './tasks/routes.js';
+
+const BUILT_WEB_APP = fileURLToPath(new URL('../web', import.meta.url));
+const REQUEST_TIMEOUT_MS = 30_000;
+
+async function apiRoutes(api) {
+  api.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  // Weak, because the tag is the same whether or not the answer is then compressed.
+  await api.register(etag, { weak: true });
+  await guardRoutes(api);
+
+  api.register(healthRoutes);
+  api.register(authRoutes);
+  api.register(peopleRoutes);
+  api.register(taskRoutes);
+  api.register(dashboardRoutes);
+  api.register(orgRoutes);
+  api.register(notificationRoutes);
+}
+
+/** The whole HTTP server, not yet listening. The caller opens and closes the database. */
+export function buildApp({
+  settings,
+  database,
+  mailer,
+  clock = Date,
+  logStream = process.stderr,
+  webRoot = BUILT_WEB_APP,
+}) {
+  const app = Fastify({
+    logger: loggerOptions(logStream),
+    bodyLimit: BODY_LIMIT_KB * 1024,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustedProxies,
+    frameworkErrors: answerError,
+    // The database outlives the listener, so a request that arrives while closing is still served.
+    return503OnClosing: false,
+  });
+
+  app.decorate('settings', settings);
+  app.decorate('database', database);
+  app.decorate('mailer', mailer);
+  app.decorate('clock', clock);
+  app.decorate(
+    'publicUrl',
+    () => settings.publicUrl ?? reachableUrl(settings.host, app.server.address().port)
+  );
+
+  readInputAsJson(app);
+  sendSecurityHeaders(app);
+  app.setSerializerCompiler(compileSerializer);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(answerNotFound);
+
+  app.register(compress, { globalDecompression: false });
+  app.register(apiRoutes);
+  app.register(webAppRoutes, { root: webRoot });
+  return app;
+}

@@ -1,0 +1,20 @@
+import { sql } from 'kysely';
+import { foldText } from '../../rules/text.js';
+
+/** All of the conditions that are given; `false`, `''` and `undefined` are left out. */
+export function allOf(...conditions) {
+  const given = conditions.filter(Boolean);
+  return given.length > 0 ? sql`(${sql.join(given, sql` and `)})` : sql`true`;
+}
+
+/** For constants only. They are written into the statement, where the planner can see them. */
+export const isOneOf = (column, constants) =>
+  sql`${sql.ref(column)} in (${sql.join(constants.map((constant) => sql.lit(constant)))})`;
+
+/** Whether a column of folded text holds what someone typed, `%` and `_` included. */
+export function contains(column, typed) {
+  const pattern = `%${foldText(typed).replace(/[!%_]/g, '!$&')}%`;
+  return sql`${sql.ref(column)} like ${pattern} escape '!'`;
+}
+
+export const countWhere = (condition) => sql`count(*) filter (where ${condition})`;

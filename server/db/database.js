@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+import { OperatorError } from '../errors.js';
+import { migrateToLatest, requireLatest } from './migrate.js';
+import { postgresEngine } from './postgres.js';
+import { sqliteEngine } from './sqlite.js';
+
+/** Opens the database in `settings`. Only with `migrate` is it created or upgraded. */
+export async function openDatabase({ databaseUrl, sqliteFile }, { migrate = false } = {}) {
+  const engine = databaseUrl
+    ? postgresEngine(databaseUrl)
+    : sqliteEngine(sqliteFile, { create: migrate });
+  const { db, location, read, write, isUnavailable } = engine;
+
+  try {
+    await (migrate ? migrateToLatest(engine) : requireLatest(engine));
+  } catch (cause) {
+    await db.destroy();
+    const reason = cause.message || cause.code;
+    throw new OperatorError(`Cannot open the database at ${location}: ${reason}`, { cause });
+  }
+
+  return {
+    /** Where the data is, fit to print: it holds no password. */
+    location,
+    /** For single statements. The scoped views are empty here. */
+    withoutActor: db,
+    /** `read(actorId, work)` runs `work(db)` on one snapshot, with the views scoped to the actor. */
+    read,
+    /** `write(actorId, work)` does so as the only writer, and commits unless `work` throws. */
+    write,
+    /** Whether an error means that the database is away or its disk is full. */
+    isUnavailable,
+    ping: () => sql`select 1 from all_organizations`.execute(db),
+    close: () => db.destroy(),
+  };
+}

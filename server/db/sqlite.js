@@ -1,0 +1,84 @@
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+import Database from 'better-sqlite3';
+import { Kysely } from 'kysely';
+import { TunedSqliteDialect } from './sqliteDialect.js';
+
+// Holds the task indexes of an organization with 100,000 tasks.
+const PAGE_CACHE_KB = 48_000;
+const UNAVAILABLE_CODES = /^SQLITE_(BUSY|CANTOPEN|FULL|IOERR|NOMEM|READONLY)/;
+
+function createPrivateFile(file) {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+}
+
+function connect(file, create) {
+  if (file !== ':memory:' && !existsSync(file)) {
+    if (!create) throw new Error('there is no such file. Check DATA_DIR.');
+    createPrivateFile(file);
+  }
+  const connection = new Database(file);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  connection.pragma(`cache_size = -${PAGE_CACHE_KB}`);
+  return connection;
+}
+
+/** Triggers that stand in for PostgreSQL's updatable views and their `WITH CHECK OPTION`. */
+function writableView({ name, table, columns, primaryKey, allows }) {
+  const list = (names, format, separator = ', ') =>
+    names.map((column) => format(`"${column}"`)).join(separator);
+  const trigger = (operation, ...statements) =>
+    `create trigger ${name}_${operation} instead of ${operation} on ${name}
+      begin ${statements.join('; ')}; end`;
+
+  const check = `select raise(abort, 'new row violates check option for view "${name}"')
+    where (${allows('new')}) is not true`;
+  const sameRow = list(primaryKey, (column) => `${column} = old.${column}`, ' and ');
+  // Setting a key, even to its own value, makes SQLite search every table that refers to it.
+  const changeable = columns.filter((column) => !primaryKey.includes(column));
+  const assignments = list(changeable, (column) => `${column} = new.${column}`);
+  const values = list(columns, (column) => `new.${column}`);
+
+  return [
+    `create view ${name} as select * from ${table} where ${allows(table)}`,
+    trigger('insert', check, `insert into ${table} values (${values})`),
+    trigger('update', check, `update ${table} set ${assignments} where ${sameRow}`),
+    trigger('delete', `delete from ${table} where ${sameRow}`),
+  ];
+}
+
+export function sqliteEngine(file, { create }) {
+  // There is one connection, and a transaction holds it from start to end.
+  let currentActorId = null;
+  const dialect = new TunedSqliteDialect(() =>
+    connect(file, create).function('actor_id', { deterministic: true }, () => currentActorId)
+  );
+  const db = new Kysely({ dialect });
+
+  const runIn = (builder) => (actorId, work) =>
+    builder.execute(async (transaction) => {
+      currentActorId = actorId;
+      try {
+        return await work(transaction);
+      } finally {
+        currentActorId = null;
+      }
+    });
+
+  return {
+    db,
+    location: file,
+    read: runIn(db.transaction().setAccessMode('read only')),
+    write: runIn(db.transaction()),
+    isUnavailable: (error) => UNAVAILABLE_CODES.test(error.code),
+    ddl: {
+      key: 'text',
+      serialPrimaryKey: 'integer primary key autoincrement',
+      functions: [],
+      writableView,
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import helmet from '@fastify/helmet';
+
+const SELF = "'self'";
+const NONE = "'none'";
+
+export function sendSecurityHeaders(app) {
+  const { publicUrl = '', sentryDsn } = app.settings;
+  // Over plain HTTP on an office network, the headers meant for HTTPS stop the app from loading.
+  const isHttps = publicUrl.startsWith('https:');
+
+  app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: [NONE],
+        scriptSrc: [SELF],
+        // react-native-web writes its styles into elements that it creates.
+        styleSrc: [SELF, "'unsafe-inline'"],
+        imgSrc: [SELF, 'data:'],
+        fontSrc: [SELF],
+        connectSrc: sentryDsn ? [SELF, new URL(sentryDsn).origin] : [SELF],
+        baseUri: [NONE],
+        formAction: [NONE],
+        frameAncestors: [NONE],
+        upgradeInsecureRequests: isHttps ? [] : null,
+      },
+    },
+    strictTransportSecurity: isHttps && { includeSubDomains: false },
+    crossOriginOpenerPolicy: isHttps,
+    originAgentCluster: isHttps,
+    xFrameOptions: { action: 'deny' },
+  });
+}

@@ -1,0 +1,54 @@
+import { OPEN_STATUSES, PRIORITIES } from '../../rules/tasks.js';
+import { foldText } from '../../rules/text.js';
+import { isOneOf } from '../db/conditions.js';
+import { forbidden, notFound } from '../errors.js';
+
+export const priorityRank = (priority) => PRIORITIES.indexOf(priority);
+
+/** Adds the columns that lists search and sort by. */
+const toColumns = (fields) => ({
+  ...fields,
+  ...(fields.title && { foldedTitle: foldText(fields.title) }),
+  ...(fields.priority && { priorityRank: priorityRank(fields.priority) }),
+});
+
+export const selectTasks = (db) =>
+  db
+    .selectFrom('tasks')
+    .innerJoin('directory as assignee', 'assignee.id', 'tasks.assigneeId')
+    .innerJoin('directory as creator', 'creator.id', 'tasks.createdBy')
+    .selectAll('tasks')
+    .select([
+      'assignee.name as assigneeName',
+      'assignee.active as assigneeActive',
+      'creator.name as creatorName',
+    ]);
+
+/** A task in the actor's scope. Throws 403 for someone else's, and 404 for one that is gone. */
+export async function requireTask(db, id) {
+  const task = await selectTasks(db).where('tasks.id', '=', id).executeTakeFirst();
+  if (task) return task;
+  const exists = await db
+    .selectFrom('task_ids')
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  throw exists ? forbidden() : notFound('This task does not exist. It may have been deleted.');
+}
+
+/** The open tasks whose columns have the values in `match`. */
+export const findOpenTasks = (db, match) =>
+  db
+    .selectFrom('tasks')
+    .select(['id', 'managerId', 'updatedAt'])
+    .where((eb) => eb.and(match))
+    .where(isOneOf('status', OPEN_STATUSES))
+    .execute();
+
+export const insertTask = (db, task) => db.insertInto('tasks').values(toColumns(task)).execute();
+
+export const saveTask = (db, id, changes) =>
+  db.updateTable('tasks').set(toColumns(changes)).where('id', '=', id).execute();
+
+/** Its events and notifications go with it. */
+export const eraseTask = (db, id) => db.deleteFrom('tasks').where('id', '=', id).execute();

@@ -1,0 +1,78 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { createClient } from './client.js';
+import { freePort } from './freePort.js';
+import { codeIn } from './mailer.js';
+import { databaseEnv } from './postgres.js';
+
+const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
+
+// Runs away from the project's root and inherits no variables, so that a developer's own database
+// and mail server can never be reached from a test.
+function spawnCli(args, { env = {}, cwd = path.dirname(CLI) } = {}) {
+  const child = spawn(process.execPath, [CLI, ...args], { env, cwd });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', (text) => (output += text));
+  }
+  const exited = once(child, 'close').then(([exitCode]) => exitCode);
+  return { child, exited, output: () => output };
+}
+
+/** Runs `doneby …args` to its end. */
+export async function runCli(args, options) {
+  const { exited, output } = spawnCli(args, options);
+  return { exitCode: await exited, output: output() };
+}
+
+/**
+ * The real `doneby serve` on a free port, with a temporary DATA_DIR. To restart it on the same
+ * data, `kill()` it and start another with its `env`. `stop()` also removes the temporary folder.
+ */
+export async function startServerProcess({ engine, env: overrides = {} } = {}) {
+  const folder = await mkdtemp(path.join(tmpdir(), 'doneby-'));
+  const env = {
+    PORT: String(await freePort()),
+    DATA_DIR: path.join(folder, 'data'),
+    ...(await databaseEnv(engine, overrides)),
+    ...overrides,
+  };
+  const { child, exited, output } = spawnCli(['serve'], { env });
+  const url = `http://127.0.0.1:${env.PORT}`;
+  const run = (...args) => runCli(args, { env });
+
+  /** Gives the exit code. */
+  function kill(signal = 'SIGTERM') {
+    child.kill(signal);
+    return exited;
+  }
+
+  async function stop() {
+    await kill('SIGKILL');
+    await rm(folder, { recursive: true, force: true });
+  }
+
+  // The welcome is the only thing on standard output, and comes in one write.
+  await Promise.race([once(child.stdout, 'data'), exited]);
+  if (child.exitCode !== null) {
+    await stop();
+    throw new Error(`The server did not start:\n${output()}`);
+  }
+
+  return {
+    url,
+    env,
+    pid: child.pid,
+    api: createClient(url),
+    setupCode: output().match(/^Setup code: (\S+)$/m)?.[1] ?? null,
+    codeFor: async (email) => codeIn((await run('code', email)).output),
+    output,
+    run,
+    kill,
+    stop,
+  };
+}
