@@ -34,6 +34,19 @@ export default defineConfig([
     rules: forbidImports(['**/dev/**', '**/test/**'], 'The product works without dev/ and test/.'),
   },
   {
+    files: ['server/**'],
+    ignores: ['server/db/**', 'server/auth/**', 'server/notifications/reminders.js'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/\\ball_[a-z]/], TemplateElement[value.raw=/\\ball_[a-z]/]',
+          message: 'Request code uses the scoped views, never the all_ tables behind them.',
+        },
+      ],
+    },
+  },
+  {
     files: ['app/screens/**', 'app/components/**'],
     rules: forbidImports(
       ['axios', '**/api/**', '**/dev/**', '**/test/**'],

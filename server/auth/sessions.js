@@ -10,6 +10,8 @@ const IDLE_LIFETIME_MS = 30 * millisecondsInDay;
 // Recording every use would turn each poll into a synced write.
 const RECORD_USE_EVERY_MS = 10 * millisecondsInMinute;
 
+const sessionsToEnd = (db, userId) => db.deleteFrom('all_sessions').where('userId', '=', userId);
+
 export const accountDisabled = () => new ApiError({ code: 'disabled', message: MESSAGES.disabled });
 
 /** Gives the new session's token, which is stored only as a hash. */
@@ -60,10 +62,6 @@ export async function keepAlive({ database, clock, log }, { tokenHash, lastUsedA
     // People can still read while the disk is full.
     log.warn({ err }, 'The use of a session was not recorded');
   }
-}
-
-function sessionsToEnd(db, userId) {
-  return db.deleteFrom('all_sessions').where('userId', '=', userId);
 }
 
 export const endSession = (db, { actor, tokenHash }) =>

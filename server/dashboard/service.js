@@ -1,20 +1,46 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 import { isLeader } from '../../rules/people.js';
-import { COMPLETION_WINDOW_DAYS, completionRate, isOpen, STATUSES } from '../../rules/tasks.js';
+import {
+  COMPLETION_WINDOW_DAYS,
+  completionRate,
+  OPEN_STATUSES,
+  STATUSES,
+} from '../../rules/tasks.js';
 import { forbidden } from '../errors.js';
-import { inTeamOf, matching } from '../tasks/filters.js';
+import { inTeamOf, tasksMatching } from '../tasks/filters.js';
 import { countMatching } from '../tasks/lists.js';
 
-const byName = new Intl.Collator('en').compare;
+const teamTallies = ({ db, actor }) => db.selectFrom('task_tallies').where(inTeamOf(actor));
 
-const countPer = (db, columns, condition) =>
-  db
-    .selectFrom('tasks')
-    .select([...columns, sql`count(*)`.as('count')])
-    .where(condition)
-    .groupBy(columns)
+const tasksIn = (statuses) => sql`coalesce(sum(${sql.join(statuses.map(sql.ref), sql` + `)}), 0)`;
+
+const countByStatus = (context) =>
+  teamTallies(context)
+    .select(STATUSES.map((status) => tasksIn([status]).as(status)))
+    .executeTakeFirstOrThrow();
+
+async function countOverdueByAssignee(context) {
+  const rows = await tasksMatching(context, { team: true, overdue: true })
+    .select(['assigneeId', sql`count(*)`.as('overdue')])
+    .groupBy('assigneeId')
     .execute();
+  return new Map(rows.map(({ assigneeId, overdue }) => [assigneeId, overdue]));
+}
+
+async function listAssignees(context) {
+  const workloads = teamTallies(context)
+    .select(['assigneeId', tasksIn(OPEN_STATUSES).as('open'), tasksIn(['done']).as('done')])
+    .groupBy('assigneeId');
+  const assignees = await context.db
+    .selectFrom(workloads.as('workload'))
+    .innerJoin('directory', 'directory.id', 'workload.assigneeId')
+    .select(['id', 'name', 'active', 'open', 'done'])
+    .orderBy(sql`"foldedName", id`)
+    .execute();
+  const overdue = await countOverdueByAssignee(context);
+  return assignees.map((assignee) => ({ ...assignee, overdue: overdue.get(assignee.id) ?? 0 }));
+}
 
 async function recentCompletionRate(context) {
   const since = context.now - COMPLETION_WINDOW_DAYS * millisecondsInDay;
@@ -25,31 +51,12 @@ async function recentCompletionRate(context) {
 }
 
 export async function readDashboard(context) {
-  const { db, actor } = context;
-  if (!isLeader(actor)) throw forbidden();
-
-  const tallies = await countPer(db, ['assigneeId', 'status'], inTeamOf(actor));
-  const late = await countPer(db, ['assigneeId'], matching(context, { team: true, overdue: true }));
-  const people = await db.selectFrom('directory').select(['id', 'name', 'active']).execute();
-  const ids = new Set(tallies.map((t) => t.assigneeId));
-  const assignees = new Map(
-    people.filter((p) => ids.has(p.id)).map((p) => [p.id, { ...p, open: 0, overdue: 0, done: 0 }])
-  );
-  const counts = Object.fromEntries(STATUSES.map((status) => [status, 0]));
-  let overdue = 0;
-  for (const tally of tallies) {
-    counts[tally.status] += tally.count;
-    if (isOpen(tally)) assignees.get(tally.assigneeId).open += tally.count;
-    if (tally.status === 'done') assignees.get(tally.assigneeId).done = tally.count;
-  }
-  for (const { assigneeId, count } of late) {
-    overdue += count;
-    assignees.get(assigneeId).overdue = count;
-  }
+  if (!isLeader(context.actor)) throw forbidden();
+  const assignees = await listAssignees(context);
   return {
-    counts,
-    overdue,
+    counts: await countByStatus(context),
+    overdue: assignees.reduce((sum, { overdue }) => sum + overdue, 0),
     completionRate: await recentCompletionRate(context),
-    assignees: [...assignees.values()].sort((a, b) => byName(a.name, b.name)),
+    assignees,
   };
 }

@@ -1,11 +1,13 @@
 import { DEFAULT_MIGRATION_TABLE, Migrator } from 'kysely';
 import { createTables } from './migrations/001Tables.js';
 import { createScopedViews } from './migrations/002ScopedViews.js';
+import { createTaskTallies } from './migrations/003TaskTallies.js';
 
 // A released migration never changes. Each takes a transaction and the engine's own DDL.
 const MIGRATIONS = {
   '001-tables': createTables,
   '002-scoped-views': createScopedViews,
+  '003-task-tallies': createTaskTallies,
 };
 
 async function appliedMigrations(db) {

@@ -26,13 +26,14 @@ function connect(file, create) {
   return connection;
 }
 
+const block = (statements) => `begin ${statements.join('; ')}; end`;
+
 /** Triggers that stand in for PostgreSQL's updatable views and their `WITH CHECK OPTION`. */
 function writableView({ name, table, columns, primaryKey, allows }) {
   const list = (names, format, separator = ', ') =>
     names.map((column) => format(`"${column}"`)).join(separator);
   const trigger = (operation, ...statements) =>
-    `create trigger ${name}_${operation} instead of ${operation} on ${name}
-      begin ${statements.join('; ')}; end`;
+    `create trigger ${name}_${operation} instead of ${operation} on ${name} ${block(statements)}`;
 
   const check = `select raise(abort, 'new row violates check option for view "${name}"')
     where (${allows('new')}) is not true`;
@@ -49,6 +50,10 @@ function writableView({ name, table, columns, primaryKey, allows }) {
     trigger('delete', `delete from ${table} where ${sameRow}`),
   ];
 }
+
+const afterEachRow = ({ name, table, operation, when, statements }) => [
+  `create trigger ${name} after ${operation} on ${table} when ${when} ${block(statements)}`,
+];
 
 export function sqliteEngine(file, { create }) {
   // There is one connection, and a transaction holds it from start to end.
@@ -79,6 +84,7 @@ export function sqliteEngine(file, { create }) {
       serialPrimaryKey: 'integer primary key autoincrement',
       functions: [],
       writableView,
+      afterEachRow,
     },
   };
 }

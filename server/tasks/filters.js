@@ -25,15 +25,22 @@ function possibleStatuses({ status = STATUSES, overdue, assigneeInactive, comple
 const compare = (column, operator, value) =>
   value !== undefined && sql`${sql.ref(column)} ${sql.raw(operator)} ${value}`;
 
-/** The condition for a task to pass `filters`. Lists and counts share it, so they always agree. */
-export function matching({ actor, now }, filters) {
+/**
+ * The indexes reach due order only through status and priority, so both are listed even when any
+ * will do. The priority sort is the indexes' own order, and its cursor seeks best with no list.
+ */
+function hasPriority({ priority, sort }) {
+  if (!priority && sort === 'priority') return undefined;
+  return isOneOf('priorityRank', (priority ?? PRIORITIES).map(priorityRank));
+}
+
+function matching({ actor, now }, filters) {
   const statuses = possibleStatuses(filters);
   if (statuses.length === 0) return sql`false`;
   return allOf(
     filters.team ? inTeamOf(actor) : inScopeOf(actor),
-    // Listed even when any will do: the indexes reach due order only through these two columns.
     isOneOf('status', statuses),
-    isOneOf('priorityRank', (filters.priority ?? PRIORITIES).map(priorityRank)),
+    hasPriority(filters),
     compare('assigneeId', '=', filters.assigneeId),
     compare('managerId', '=', filters.managerId),
     compare('dueAt', '>=', filters.dueFrom),
@@ -45,3 +52,7 @@ export function matching({ actor, now }, filters) {
     filters.q && contains('foldedTitle', filters.q)
   );
 }
+
+/** The tasks that pass `filters`. Lists and counts share this, so they always agree. */
+export const tasksMatching = (context, filters) =>
+  context.db.selectFrom('tasks').where(matching(context, filters));

@@ -4,7 +4,7 @@ import { id } from '../../rules/schemas/fields.js';
 import { OPEN_STATUSES } from '../../rules/tasks.js';
 import { countWhere } from '../db/conditions.js';
 import { inOrder, onePage, sortKey, toPage } from '../db/paging.js';
-import { isPastDue, matching } from './filters.js';
+import { isPastDue, tasksMatching } from './filters.js';
 import { selectTasks } from './store.js';
 
 const NEVER = Number.MAX_SAFE_INTEGER;
@@ -21,16 +21,12 @@ const ORDERS = {
   submitted: [SUBMITTED_OR_LAST, ...BY_DUE],
 };
 
-const tasksMatching = (context, filters) =>
-  context.db.selectFrom('tasks').where(matching(context, filters));
-
-export async function listTasks(context, { sort, cursor, limit, ...filters }) {
-  const order = ORDERS[sort];
-  const page = { cursor, limit };
+export async function listTasks(context, query) {
+  const order = ORDERS[query.sort];
   // The page is chosen from an index alone. Only its own rows are then read and given names.
-  const ids = onePage(tasksMatching(context, filters).select('id'), order, page);
+  const ids = onePage(tasksMatching(context, query).select('id'), order, query);
   const rows = await inOrder(selectTasks(context.db).where('tasks.id', 'in', ids), order).execute();
-  return toPage(rows, order, page);
+  return toPage(rows, order, query);
 }
 
 export async function countMatching(context, filters) {

@@ -90,7 +90,7 @@ const tasks = ({ key, serialPrimaryKey }) => [
   // that is in due order. The columns after the id let filters and counts stay off the table.
   `create index tasks_by_status on all_tasks (
     status, "priorityRank", "dueAt", id,
-    "assigneeId", "managerId", "updatedAt", "submittedAt", "completedAt", "foldedTitle"
+    "foldedTitle", "submittedAt", "updatedAt", "assigneeId", "managerId"
   )`,
   `create index tasks_by_manager on all_tasks (
     "managerId", status, "priorityRank", "dueAt", id,
@@ -100,6 +100,9 @@ const tasks = ({ key, serialPrimaryKey }) => [
     "assigneeId", status, "priorityRank", "dueAt", id,
     "managerId", "updatedAt", "submittedAt", "completedAt"
   )`,
+  `create index tasks_by_completion
+    on all_tasks (status, "completedAt", "priorityRank", "managerId", "assigneeId")
+    where "completedAt" is not null`,
   `create index tasks_to_remind on all_tasks (status, "dueAt") where not "reminderSent"`,
   `create table all_task_events (
     id ${serialPrimaryKey},

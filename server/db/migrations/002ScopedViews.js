@@ -8,6 +8,9 @@ const ME = `(select id from actor)`;
 const ME_AS_MANAGER = `(select id from actor where role = 'manager')`;
 const IS_ADMIN = `(select role = 'admin' from actor)`;
 
+export const taskInScope = (row) =>
+  `${IS_ADMIN} or ${row}."managerId" = ${ME_AS_MANAGER} or ${row}."assigneeId" = ${ME}`;
+
 const seesTask = (row) => `exists (select 1 from tasks where tasks.id = ${row}."taskId")`;
 
 // `allows(row)` is the condition for reading a row, and for the row that a write leaves behind.
@@ -25,8 +28,7 @@ const WRITABLE_VIEWS = [
   {
     name: 'tasks',
     table: 'all_tasks',
-    allows: (row) =>
-      `${IS_ADMIN} or ${row}."managerId" = ${ME_AS_MANAGER} or ${row}."assigneeId" = ${ME}`,
+    allows: taskInScope,
   },
   {
     name: 'task_events',
@@ -54,7 +56,7 @@ const READ_ONLY_VIEWS = [
     where notice.type = 'unassigned' or ${seesTask('notice')}`,
   // What it takes to name or notify a colleague, with no address.
   `create view directory as
-    select person.id, person.name, person.role, person.active, person."notificationsEnabled"
+    select person.id, name, "foldedName", person.role, active, "notificationsEnabled"
     from all_users person, actor`,
   // Tells a task that is out of scope from one that is gone.
   `create view task_ids as select task.id from all_tasks task, actor`,
