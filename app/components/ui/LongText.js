@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { LinkButton } from './Button';
+import { Text } from './Text';
+
+const CHARACTERS_PER_LINE = 40;
+
+/** Text that is cut to `lines` when it is clearly longer, with the rest one tap away. */
+export function LongText({ text, lines }) {
+  const [isWhole, setWhole] = useState(false);
+  const likelyLines = text
+    .split('\n')
+    .reduce((sum, line) => sum + 1 + Math.floor(line.length / CHARACTERS_PER_LINE), 0);
+  const isCut = !isWhole && likelyLines > lines + 1;
+  return (
+    <View>
+      <Text selectable numberOfLines={isCut ? lines : undefined}>
+        {text}
+      </Text>
+      {isCut && (
+        <LinkButton
+          title="Show all"
+          onPress={() => setWhole(true)}
+          style={{ alignSelf: 'flex-start', marginVertical: -8 }}
+        />
+      )}
+    </View>
+  );
+}

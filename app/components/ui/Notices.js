@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { COLUMN, FLOATING_SHADOW } from '../../theme';
+import { IconTile } from './Avatar';
+import { IconButton, LinkButton } from './Button';
+import { Card } from './Card';
+import { Stack } from './Layout';
+import { Text } from './Text';
+
+function Notice({ hue, icon, isVisible, text1, text2, props: { onRetry }, hide }) {
+  if (!isVisible) return null;
+
+  function retry() {
+    hide();
+    onRetry();
+  }
+
+  return (
+    <View style={styles.frame}>
+      <Card role="alert" aria-live="assertive" style={styles.notice}>
+        <IconTile round icon={icon} size={36} tone={hue} fill={`${hue}Fill`} />
+        <Stack fill gap={2}>
+          <Text variant="label">{text1}</Text>
+          {Boolean(text2) && (
+            <Text variant="meta" tone="muted" numberOfLines={4}>
+              {text2}
+            </Text>
+          )}
+        </Stack>
+        {onRetry && <LinkButton title="Retry" onPress={retry} />}
+        <IconButton icon="x" size={18} tone="muted" label="Dismiss notice" onPress={hide} />
+      </Card>
+    </View>
+  );
+}
+
+const KINDS = {
+  success: (toast) => <Notice hue="green" icon="check" {...toast} />,
+  error: (toast) => <Notice hue="red" icon="alert-circle" {...toast} />,
+};
+
+export const Notices = () => <Toast config={KINDS} topOffset={useSafeAreaInsets().top + 56} />;
+
+const styles = StyleSheet.create({
+  frame: { ...COLUMN, paddingHorizontal: 12 },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 10,
+    paddingRight: 2,
+    ...FLOATING_SHADOW,
+  },
+});

@@ -1,0 +1,59 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, GAP, GUTTER, useColors } from '../../theme';
+import { OfflineBar } from '../sync/OfflineBar';
+import { FILL } from './Layout';
+
+/** A page that stays clear of the system's bars and the keyboard, with `footer` pinned below. */
+export function Screen({ header, footer, children }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const frame = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isAboveTabs ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[FILL, { backgroundColor: colors.page }]}>
+      <View style={[FILL, frame]}>
+        <OfflineBar />
+        <View style={[FILL, COLUMN]}>
+          {header}
+          <View style={FILL}>{children}</View>
+          {footer}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Footer({ children }) {
+  return <View style={[styles.footer, { borderTopColor: useColors().border }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  content: { padding: GUTTER, paddingTop: 8, gap: GAP, flexGrow: 1 },
+  // A gap would throw off a virtualized list's measurements, so its rows carry margins.
+  listContent: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 96, flexGrow: 1 },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: GAP, gap: 8, borderTopWidth: 1 },
+});
+
+export const ScreenScroll = (props) => (
+  <ScrollView
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={styles.content}
+    {...props}
+  />
+);
+
+/** What every full-screen FlatList and SectionList shares. */
+export const SCREEN_LIST = {
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: styles.listContent,
+  initialNumToRender: 8,
+  windowSize: 7,
+};
