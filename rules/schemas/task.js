@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { INPUTS } from '../inputs.js';
+import { MESSAGES } from '../messages.js';
 import { PRIORITIES, STATUSES } from '../tasks.js';
 import { blankAsNull, id, instant, oneOf, typed, verbatim, wholeNumber } from './fields.js';
 
@@ -8,7 +9,7 @@ export const taskFields = z.strictObject({
   instructions: typed(INPUTS.instructions),
   priority: oneOf(PRIORITIES),
   dueAt: instant,
-  assigneeId: id('Choose who does this task.'),
+  assigneeId: id(MESSAGES.assigneeRequired),
 });
 
 const requestId = verbatim({ min: 1, max: 100 }).optional();

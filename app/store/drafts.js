@@ -1,0 +1,22 @@
+import { createAccountStore } from './accountStore';
+
+/** Notes, reasons and comments that were typed but not sent. */
+export const useDrafts = createAccountStore({});
+
+const keyOf = (taskId, action) => `${taskId}/${action}`;
+
+export const useDraft = (taskId, action) =>
+  useDrafts((drafts) => drafts[keyOf(taskId, action)] ?? '');
+
+export function saveDraft(taskId, action, text) {
+  const key = keyOf(taskId, action);
+  useDrafts.setState(
+    ({ [key]: replaced, ...rest }) => (text ? { ...rest, [key]: text } : rest),
+    true
+  );
+}
+
+/** Puts back text that could not be sent, unless something newer was typed since. */
+export function restoreDraft(taskId, action, text) {
+  if (!useDrafts.getState()[keyOf(taskId, action)]) saveDraft(taskId, action, text);
+}
