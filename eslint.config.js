@@ -8,12 +8,16 @@ const forbidImports = (group, message) => ({
 });
 
 export default defineConfig([
-  globalIgnores(['web', 'data', 'test-results', 'app/.expo', 'app/android', 'app/ios']),
+  globalIgnores(['web', 'web-*', 'data', 'test-results', 'app/.expo', 'app/android', 'app/ios']),
   js.configs.recommended,
   expo,
   {
+    // Imports are checked against the phone's version of a module that has a web twin.
+    settings: { 'import/resolver': { node: { extensions: ['.js', '.web.js'] } } },
     rules: {
       'import/named': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-unresolved': ['error', { ignore: ['^doneby-push-channel$'] }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
       // Apostrophes in React Native text need no escaping.
@@ -23,6 +27,7 @@ export default defineConfig([
   {
     files: ['server/**', 'scripts/**', 'bench/**', 'dev/**', 'test/**', '**/*.config.js'],
     languageOptions: { globals: globals.node },
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
   {

@@ -1,0 +1,19 @@
+import { useReviewCount } from '../../hooks/useReviewCount';
+import { openReview } from '../../navigation/destinations';
+import { IconTile } from '../ui/Avatar';
+import { Banner } from '../ui/Banner';
+import { Touchable } from '../ui/Touchable';
+
+export function ReviewBanner() {
+  const count = useReviewCount();
+  if (count === 0) return null;
+  return (
+    <Touchable onPress={openReview}>
+      <Banner
+        title={`${count} waiting for your review`}
+        text="Start with the longest waiting"
+        trailing={<IconTile round icon="arrow-right" tone="ink" fill="veil" />}
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,21 @@
+import { useEffect, useEffectEvent } from 'react';
+import { isInBackground, onReturn } from '../platform/appPresence';
+import { onReconnect } from '../store/network';
+
+const POLL_MS = 15_000;
+
+/**
+ * Runs `poll` now, at intervals while the app is in front, and when the app or the connection
+ * comes back. It starts over when `subject` changes, and rests while that is false.
+ */
+export function usePolling(poll, subject = true, every = POLL_MS) {
+  const run = useEffectEvent(poll);
+
+  useEffect(() => {
+    if (!subject) return;
+    run();
+    const timer = setInterval(() => isInBackground() || run(), every);
+    const stops = [onReturn(() => run()), onReconnect(() => run()), () => clearInterval(timer)];
+    return () => stops.forEach((stop) => stop());
+  }, [subject, every]);
+}

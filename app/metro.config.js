@@ -1,0 +1,14 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const root = path.dirname(__dirname);
+const pushChannel = path.resolve(root, process.env.PUSH_CHANNEL ?? 'dev/push/localChannel.js');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders.push(path.join(root, 'rules'), path.dirname(pushChannel));
+
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, name === 'doneby-push-channel' ? pushChannel : name, platform);
+
+module.exports = config;
