@@ -6,6 +6,7 @@ import { reachableUrl } from './addresses.js';
 import { authRoutes } from './auth/routes.js';
 import { dashboardRoutes } from './dashboard/routes.js';
 import { guardRoutes } from './http/access.js';
+import { drainOnClose } from './http/draining.js';
 import { answerError, answerNotFound } from './http/errorHandler.js';
 import { healthRoutes } from './http/health.js';
 import { BODY_LIMIT_KB, readInputAsJson } from './http/input.js';
@@ -38,7 +39,10 @@ async function apiRoutes(api) {
   api.register(notificationRoutes);
 }
 
-/** The whole HTTP server, not yet listening. The caller opens and closes the database. */
+/**
+ * The whole HTTP server, not yet listening. The caller opens and closes the database. `plugins`
+ * holds `[plugin, options]` pairs that must see the routes being added, as @fastify/swagger must.
+ */
 export function buildApp({
   settings,
   database,
@@ -46,6 +50,7 @@ export function buildApp({
   clock = Date,
   logStream = process.stderr,
   webRoot = BUILT_WEB_APP,
+  plugins = [],
 }) {
   const app = Fastify({
     logger: loggerOptions(logStream),
@@ -66,6 +71,8 @@ export function buildApp({
     () => settings.publicUrl ?? reachableUrl(settings.host, app.server.address().port)
   );
 
+  for (const [plugin, options] of plugins) app.register(plugin, options);
+  drainOnClose(app);
   readInputAsJson(app);
   sendSecurityHeaders(app);
   app.setSerializerCompiler(compileSerializer);

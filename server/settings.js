@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import * as z from 'zod';
 import { fieldErrors } from '../rules/schemas/fieldErrors.js';
-import { wholeNumberText } from './http/schemas.js';
+import { wholeNumberText } from '../rules/schemas/fields.js';
 import { OperatorError } from './errors.js';
 
 const url = (protocol, example) =>

@@ -2,8 +2,6 @@ import * as z from 'zod';
 import { INPUTS } from '../inputs.js';
 import { email, typed } from './fields.js';
 
-export { bareCode, CODE_DIGITS, CODE_MINUTES, PASSWORD_MIN } from '../inputs.js';
-
 export const signInFields = z.strictObject({
   email,
   code: typed(INPUTS.code),

@@ -32,6 +32,10 @@ export function wholeNumber(min, max) {
   return z.int(message).min(min, message).max(max, message);
 }
 
+/** A whole number that arrives as text, in an address or a setting. */
+export const wholeNumberText = (min, max) =>
+  z.preprocess(inputs.numberInput(min, max).clean, wholeNumber(min, max));
+
 const LAST_INSTANT = Date.parse('9999-12-31T23:59:59.999Z');
 
 /** ISO 8601 with any offset, read as epoch milliseconds. */

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { CODE_DIGITS, CODE_MINUTES } from '../../rules/schemas/auth.js';
+import { CODE_DIGITS, CODE_MINUTES } from '../../rules/inputs.js';
 import { digest, randomText } from './secrets.js';
 
 const MAX_WRONG_TRIES = 5;

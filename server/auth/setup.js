@@ -1,4 +1,4 @@
-import { bareCode } from '../../rules/schemas/auth.js';
+import { bareCode } from '../../rules/inputs.js';
 import { ApiError } from '../errors.js';
 import { newPersonRow } from '../people/store.js';
 import { newId } from '../records.js';

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { CODE_MINUTES } from '../../rules/schemas/auth.js';
+import { CODE_MINUTES } from '../../rules/inputs.js';
 import { issuePrintedCode } from '../auth/service.js';
 import { openDatabase } from '../db/database.js';
 import { loadSettings } from '../settings.js';

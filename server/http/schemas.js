@@ -1,9 +1,6 @@
 import * as z from 'zod';
-import { id, line, oneOf, wholeNumber } from '../../rules/schemas/fields.js';
+import { id, line, oneOf, wholeNumberText } from '../../rules/schemas/fields.js';
 import { STATUS_BY_CODE } from '../errors.js';
-
-export const wholeNumberText = (min, max) =>
-  z.preprocess((text) => (/^\d+$/.test(text) ? Number(text) : text), wholeNumber(min, max));
 
 export const flagText = oneOf(['true', 'false']).transform((text) => text === 'true');
 

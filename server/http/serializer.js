@@ -19,15 +19,23 @@ function compileDates(schema) {
   };
 }
 
-/**
- * Compiles an answer's schema once. Only the fields that it names are sent, and times, which are
- * epoch milliseconds everywhere inside the server, leave as ISO 8601.
- */
-export function compileSerializer({ schema }) {
+function compile(schema) {
   // This dialect's `nullable`, unlike `anyOf`, needs no validation at run time. The empty
   // registry inlines named schemas.
   const jsonSchema = z.toJSONSchema(schema, { target: 'openapi-3.0', metadata: z.registry() });
   const stringify = fastJson(jsonSchema);
   const withDates = compileDates(jsonSchema);
   return withDates ? (answer) => stringify(withDates(answer)) : stringify;
+}
+
+// Routes share most of their schemas, and compiling them is the slowest part of a start.
+const compiled = new WeakMap();
+
+/**
+ * The serializer for an answer's schema. Only the fields that it names are sent, and times, which
+ * are epoch milliseconds everywhere inside the server, leave as ISO 8601.
+ */
+export function compileSerializer({ schema }) {
+  if (!compiled.has(schema)) compiled.set(schema, compile(schema));
+  return compiled.get(schema);
 }

@@ -1,4 +1,4 @@
-import { CODE_MINUTES } from '../../rules/schemas/auth.js';
+import { CODE_MINUTES } from '../../rules/inputs.js';
 
 const message = (to, subject, paragraphs) => ({
   to,

@@ -6,6 +6,7 @@ import { WORKING_STATUSES } from '../../rules/transitions.js';
 import { isOneOf } from '../db/conditions.js';
 
 const SWEEP_EVERY_MS = 2_000;
+const RETRY_AFTER_MS = 10_000;
 const BATCH_SIZE = 200;
 
 async function findTasksToRemind(db, now) {
@@ -53,15 +54,26 @@ export async function sweepReminders({ database, clock }) {
 
 /** Sweeps until the returned function is called, which waits for a sweep that is under way. */
 export function startReminders(app) {
-  let underWay = null;
-  const timer = setInterval(() => {
-    underWay ??= sweepReminders(app)
-      .catch((err) => app.log.error({ err }, 'The reminder sweep failed and will be tried again'))
-      .finally(() => (underWay = null));
-  }, SWEEP_EVERY_MS);
+  let timer;
+  let latestSweep;
 
+  function sweepAfter(delay) {
+    timer = setTimeout(() => (latestSweep = sweep()), delay);
+  }
+
+  async function sweep() {
+    try {
+      await sweepReminders(app);
+      sweepAfter(SWEEP_EVERY_MS);
+    } catch (err) {
+      app.log.error({ err }, 'The reminder sweep failed and will be tried again');
+      sweepAfter(RETRY_AFTER_MS);
+    }
+  }
+
+  sweepAfter(0);
   return async () => {
-    clearInterval(timer);
-    await underWay;
+    await latestSweep;
+    clearTimeout(timer);
   };
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { oneOf } from '../../rules/schemas/fields.js';
-import { answers, count, pageFields, pageOf, time, wholeNumberText } from '../http/schemas.js';
+import { oneOf, wholeNumberText } from '../../rules/schemas/fields.js';
+import { answers, count, pageFields, pageOf, time } from '../http/schemas.js';
 import { listNotifications, saveDevice } from './service.js';
 
 const FOR_ASSIGNEES = ['assigned', 'unassigned', 'changed', 'approved', 'reopened', 'reminder'];

@@ -36,7 +36,7 @@ export async function countMatching(context, filters) {
   return total;
 }
 
-/** The length of a list, and of the lists that its Open, To review, Overdue and Blocked pills give. */
+/** The length of a list, and of those behind its Open, To review, Overdue and Blocked pills. */
 export async function countTasks(context, filters) {
   const { status, overdue, completedFrom, ...shared } = filters;
   const pills = await tasksMatching(context, { ...shared, status: OPEN_STATUSES })
