@@ -32,8 +32,12 @@ function unprivilegedUser() {
   return { uid, gid };
 }
 
-/** A throw-away cluster on loopback. `pause` and `resume` take it away and bring it back. */
-export async function startPostgres(programs = findPostgres()) {
+/**
+ * A throw-away cluster on loopback, which syncs to disk only if `durable`. `pause` and `resume`
+ * take it away and bring it back.
+ */
+export async function startPostgres({ durable = false } = {}) {
+  const programs = findPostgres();
   const folder = await mkdtemp(path.join(tmpdir(), 'doneby-postgres-'));
   const user = unprivilegedUser();
   if (user) await chown(folder, user.uid, user.gid);
@@ -44,7 +48,7 @@ export async function startPostgres(programs = findPostgres()) {
     });
 
   const port = await freePort();
-  const options = `-h 127.0.0.1 -p ${port} -c unix_socket_directories=`;
+  const options = `-h 127.0.0.1 -p ${port} -c fsync=${durable} -c unix_socket_directories=`;
   const resume = () => run('pg_ctl', 'start', '--wait', '--log=log', '-o', options);
   const pause = () => run('pg_ctl', 'stop', '--wait', '--mode=immediate');
 
@@ -69,18 +73,20 @@ export async function startPostgres(programs = findPostgres()) {
   };
 }
 
-/** Makes an empty database in a cluster and gives its URL. */
-export async function createPostgresDatabase(clusterUrl = process.env.TEST_POSTGRES_URL) {
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const { href } = new URL(name, clusterUrl);
+async function runInCluster(clusterUrl, statement) {
   const client = new pg.Client(clusterUrl);
   await client.connect();
-  await client.query(`create database ${name}`).finally(() => client.end());
-  return href;
+  await client.query(statement).finally(() => client.end());
 }
 
-/** The variable that puts a server on `engine`, unless `env` already names a database. */
-export const databaseEnv = async (engine = DEFAULT_ENGINE, env = {}) =>
-  engine === 'postgres' && !env.DATABASE_URL
-    ? { DATABASE_URL: await createPostgresDatabase() }
-    : {};
+/** A new, empty database in a cluster. `env` points a server at it. */
+export async function createPostgresDatabase(clusterUrl = process.env.TEST_POSTGRES_URL) {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const env = { DATABASE_URL: new URL(name, clusterUrl).href };
+  await runInCluster(clusterUrl, `create database ${name}`);
+  return { env, drop: () => runInCluster(clusterUrl, `drop database if exists ${name} (force)`) };
+}
+
+/** Storage for a server on `engine`. SQLite needs none, nor does an `env` that names a database. */
+export const storageFor = async (engine = DEFAULT_ENGINE, env = {}) =>
+  engine === 'postgres' && !env.DATABASE_URL ? createPostgresDatabase() : null;

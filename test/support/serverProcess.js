@@ -7,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 import { createClient } from './client.js';
 import { freePort } from './freePort.js';
 import { codeIn } from './mailer.js';
-import { databaseEnv } from './postgres.js';
+import { storageFor } from './postgres.js';
 
 const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 
@@ -35,10 +35,11 @@ export async function runCli(args, options) {
  */
 export async function startServerProcess({ engine, env: overrides = {} } = {}) {
   const folder = await mkdtemp(path.join(tmpdir(), 'doneby-'));
+  const storage = await storageFor(engine, overrides);
   const env = {
     PORT: String(await freePort()),
     DATA_DIR: path.join(folder, 'data'),
-    ...(await databaseEnv(engine, overrides)),
+    ...storage?.env,
     ...overrides,
   };
   const { child, exited, output } = spawnCli(['serve'], { env });
@@ -54,6 +55,7 @@ export async function startServerProcess({ engine, env: overrides = {} } = {}) {
   async function stop() {
     await kill('SIGKILL');
     await rm(folder, { recursive: true, force: true });
+    await storage?.drop();
   }
 
   // The welcome is the only thing on standard output, and comes in one write.

@@ -7,12 +7,13 @@ import { sweepReminders } from '../../server/notifications/reminders.js';
 import { parseSettings } from '../../server/settings.js';
 import { createClient } from './client.js';
 import { createRecordingMailer } from './mailer.js';
-import { databaseEnv } from './postgres.js';
+import { storageFor } from './postgres.js';
 
 /**
  * The real server in this process, on loopback, with an empty database: in memory, or with
  * `engine: 'postgres'` a new one. `mailer: null` gives the real mailer that `env` describes, which
- * with no SMTP_URL is a server with no mail. Reminders are made only by `sweepReminders()`.
+ * with no SMTP_URL is a server with no mail. Reminders are made only by `sweepReminders()`, and
+ * the rate limit is out of reach unless `env` sets it.
  */
 export async function startTestServer({
   engine,
@@ -21,7 +22,8 @@ export async function startTestServer({
   env = {},
   webRoot,
 } = {}) {
-  const variables = { PORT: '0', ...(await databaseEnv(engine, env)), ...env };
+  const storage = await storageFor(engine, env);
+  const variables = { PORT: '0', RATE_LIMIT: '1000000', ...storage?.env, ...env };
   const settings = { ...parseSettings(variables), sqliteFile: ':memory:' };
   const database = await openDatabase(settings, { migrate: true });
   const logs = [];
@@ -47,9 +49,9 @@ export async function startTestServer({
     codeFor: (email) => issuePrintedCode(app, email),
     sweepReminders: () => sweepReminders(app),
     async stop() {
-      app.server.closeAllConnections();
       await app.close();
       await database.close();
+      await storage?.drop();
     },
   };
 }
