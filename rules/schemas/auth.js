@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { INPUTS } from '../inputs.js';
 import { email, typed } from './fields.js';
 
-export const signInFields = z.strictObject({
+const signInFields = z.strictObject({
   email,
   code: typed(INPUTS.code),
   password: typed(INPUTS.password),

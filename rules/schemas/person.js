@@ -3,7 +3,7 @@ import { INPUTS } from '../inputs.js';
 import { ROLES } from '../people.js';
 import { blankAsNull, email, flag, id, oneOf, typed } from './fields.js';
 
-export const personFields = z.strictObject({
+const personFields = z.strictObject({
   name: typed(INPUTS.personName),
   email,
   role: oneOf(ROLES),
