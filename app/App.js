@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost } from './components/ui/DialogHost';
 import { Notices } from './components/ui/Notices';
 import { reportCrash } from './crashReports/crashReports';
+import { forgetAddress } from './navigation/linking';
 import { SignedIn } from './navigation/SignedIn';
 import { CrashScreen } from './screens/CrashScreen';
 import { PasswordScreen } from './screens/PasswordScreen';
@@ -15,6 +16,11 @@ import { restoreSession, useSession } from './store/session';
 import { FONT_FILES, PaletteProvider } from './theme';
 
 SplashScreen.preventAutoHideAsync();
+
+function showCrash(error) {
+  SplashScreen.hide();
+  reportCrash(error);
+}
 
 function CurrentScreen() {
   const { ready, account, passwordPrompt } = useSession();
@@ -39,7 +45,7 @@ export function App() {
     <SafeAreaProvider>
       <PaletteProvider>
         <StatusBar style="auto" />
-        <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash}>
+        <ErrorBoundary FallbackComponent={CrashScreen} onError={showCrash} onReset={forgetAddress}>
           <CurrentScreen />
           <Notices />
           <DialogHost />

@@ -1,5 +1,6 @@
 import { countOf } from '../../rules/text.js';
 import { askToConfirm } from '../components/ui/ConfirmSheet';
+import { forgetAddress } from '../navigation/linking';
 import { useNetwork } from '../store/network';
 import { adoptStoredEdits, allEdits } from '../store/outbox';
 import { sendOutbox } from '../store/outboxSender';
@@ -19,5 +20,7 @@ export async function signOutSafely() {
     yes: 'Sign out anyway',
     no: 'Stay signed in',
   };
-  if (unsaved === 0 || (await askToConfirm(warning))) await signOut();
+  if (unsaved > 0 && !(await askToConfirm(warning))) return;
+  await signOut();
+  forgetAddress();
 }

@@ -11,7 +11,7 @@ const nearDay = (date, now) => NEAR_DAYS[differenceInCalendarDays(date, now)];
 
 const monthDay = (date, now) => format(date, isSameYear(date, now) ? 'MMM d' : 'MMM d, yyyy');
 
-export const timeText = (date) => format(date, hour12 ? 'h:mm a' : 'HH:mm');
+export const timeText = (date) => format(date, hour12 ? 'h:mm\u00a0a' : 'HH:mm');
 
 /** "Fri, Mar 12". */
 export const dateText = (date, now = Date.now()) =>

@@ -1,7 +1,8 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { INPUTS } from '../../rules/inputs.js';
 import { MESSAGES } from '../../rules/messages.js';
 import { mustReopenToReassign } from '../../rules/taskAccess.js';
@@ -9,6 +10,7 @@ import { FIELD_LABELS } from '../../rules/tasks.js';
 import { reopenToReassign } from '../flows/pickChange';
 import { explainRefusal } from '../format/refusals';
 import { newRequestId } from '../platform/newRequestId';
+import { recallDraft, saveDraft } from '../store/drafts';
 import { addTask, changeFields } from '../store/fieldEdits';
 import { shownTask } from '../store/shownTask';
 import { changesFrom, useCheckedForm } from './useCheckedForm';
@@ -33,20 +35,22 @@ const newFields = (copied) => ({
 /** Edits `existing`, or makes a new task: a blank one, or one filled in from `copied`. */
 export function useTaskEditor({ existing, copied }) {
   const navigation = useNavigation();
+  const draftId = existing?.id ?? `new${copied?.id ?? ''}`;
+  const [draft] = useState(() => recallDraft(draftId, 'editor'));
   // The version that the changes are made against. Polls do not move it; a conflict does.
-  const [base, setBase] = useState(existing);
+  const [base, setBase] = useState(draft?.base ?? existing);
   const [conflict, setConflict] = useState(null);
-  const [requestId] = useState(newRequestId);
+  const [requestId] = useState(() => draft?.requestId ?? newRequestId());
+
+  const [blank] = useState(() => newFields(copied));
+  const untouched = base ? fieldsOf(base) : blank;
 
   function showConflict(error, mine) {
     const newer = error.task;
     const clashes = Object.keys(mine).filter(
       (name) => ![base[name], mine[name]].includes(newer[name])
     );
-    form.reset(fieldsOf(newer));
-    Object.entries(mine).forEach(([name, value]) =>
-      form.setValue(name, value, { shouldDirty: true })
-    );
+    form.reset({ ...fieldsOf(newer), ...mine });
     setBase(newer);
     setConflict({ ...explainRefusal(error), clashes });
   }
@@ -80,10 +84,19 @@ export function useTaskEditor({ existing, copied }) {
       assigneeId: { check: (id) => !id && MESSAGES.assigneeRequired },
       dueAt: { check: (dueAt) => !base && isPast(dueAt) && MESSAGES.dueInPast },
     },
-    defaultValues: base ? fieldsOf(base) : newFields(copied),
+    defaultValues: draft?.values ?? untouched,
     save: base ? update : create,
   });
-  useLeaveGuard(form.isDirty);
 
-  return { form, base, conflict };
+  const values = useWatch({ control: form.control });
+  const isDirty = changesFrom(untouched, values) !== null;
+  useLeaveGuard(isDirty);
+
+  // Leaving the editor clears the draft, so one is left only if the app was closed meanwhile.
+  useEffect(() => {
+    saveDraft(draftId, 'editor', isDirty && { base, values, requestId });
+    return () => saveDraft(draftId, 'editor', null);
+  }, [draftId, isDirty, base, values, requestId]);
+
+  return { form, base, conflict, wasRestored: Boolean(draft) };
 }

@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { isLeader } from '../../rules/people.js';
-import { UndoBar } from '../components/sync/UndoBar';
 import { usePolling } from '../hooks/usePolling';
 import { OrgSettingsScreen } from '../screens/OrgSettingsScreen';
 import { PasswordScreen } from '../screens/PasswordScreen';
@@ -18,6 +17,9 @@ import { Tabs } from './Tabs';
 const PROFILE_POLL_MS = 60_000;
 
 const Stack = createNativeStackNavigator();
+
+// Swiping back from anywhere on the screen would fight with the progress slider.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
 const byId = ({ params }) => params.id;
 
@@ -42,7 +44,7 @@ export function SignedIn() {
       linking={linking}
       theme={theme}
       documentTitle={documentTitle}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Task" component={TaskScreen} getId={byId} />
         <Stack.Screen name="EditPerson" component={PersonEditorScreen} getId={byId} />
@@ -57,7 +59,6 @@ export function SignedIn() {
         )}
         {me.role === 'admin' && <Stack.Screen name="OrgSettings" component={OrgSettingsScreen} />}
       </Stack.Navigator>
-      <UndoBar />
     </NavigationContainer>
   );
 }

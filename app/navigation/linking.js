@@ -28,3 +28,8 @@ export const linking = {
     },
   },
 };
+
+/** Makes navigation start from the first screen the next time that it is mounted. */
+export function forgetAddress() {
+  if (linking.enabled) history.replaceState(null, '', '/app/');
+}

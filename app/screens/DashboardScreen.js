@@ -26,7 +26,7 @@ export function DashboardScreen() {
       <TabTitle title="Your team" subtitle={org.name} />
     );
   return (
-    <Screen header={header}>
+    <Screen header={header} floating={<NewTaskButton />}>
       <FlatList
         {...SCREEN_LIST}
         data={dashboard?.assignees}
@@ -57,7 +57,6 @@ export function DashboardScreen() {
           )
         }
       />
-      <NewTaskButton />
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ import { useProfile } from '../store/profile';
 export function ProfileScreen({ navigation }) {
   const { me, org } = useProfile();
   return (
-    <Screen header={<TabTitle title="Profile" />}>
+    <Screen header={<TabTitle title="Profile" subtitle={org.name} />}>
       <ScreenScroll>
         <Card>
           <Row gap={14}>
@@ -25,7 +25,7 @@ export function ProfileScreen({ navigation }) {
             <Stack fill gap={2}>
               <Text variant="heading">{me.name}</Text>
               <Text variant="meta" tone="muted">
-                {[me.jobTitle, ROLE_LABELS[me.role], org.name].filter(Boolean).join(' · ')}
+                {[me.jobTitle, ROLE_LABELS[me.role]].filter(Boolean).join(' · ')}
               </Text>
               <Text variant="meta" tone="muted">
                 {me.email}

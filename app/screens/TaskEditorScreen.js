@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { ConflictPanel } from '../components/editor/ConflictPanel';
 import { TaskFields } from '../components/editor/TaskFields';
+import { Callout } from '../components/ui/Callout';
 import { SaveFooter } from '../components/ui/FormParts';
 import { PendingScreen } from '../components/ui/PendingScreen';
 import { Screen, ScreenScroll } from '../components/ui/Screen';
@@ -11,7 +12,7 @@ import { useTask } from '../hooks/useTask';
 import { useTaskEditor } from '../hooks/useTaskEditor';
 
 function Editor({ existing, copied }) {
-  const { form, base, conflict } = useTaskEditor({ existing, copied });
+  const { form, base, conflict, wasRestored } = useTaskEditor({ existing, copied });
   const source = base ?? copied;
   const nameOf = useNameOf({ [source?.assigneeId]: source?.assigneeName });
   const scroll = useRef(null);
@@ -30,6 +31,9 @@ function Editor({ existing, copied }) {
       footer={<SaveFooter form={form} title={saveTitle} />}>
       <ScreenScroll ref={scroll}>
         {conflict && <ConflictPanel conflict={conflict} newer={base} form={form} nameOf={nameOf} />}
+        {wasRestored && !conflict && (
+          <Callout hue="blue" icon="edit-3" title="What you typed before is back, not yet saved." />
+        )}
         <TaskFields form={form} base={base} nameOf={nameOf} />
       </ScreenScroll>
     </Screen>

@@ -61,6 +61,7 @@ export function TasksScreen() {
   return (
     <Screen
       header={controls}
+      floating={!selection.ids && <NewTaskButton />}
       footer={selection.ids && <SelectionBar selection={selection} shownIds={ids ?? []} />}>
       <FlatList
         ref={list}
@@ -92,7 +93,6 @@ export function TasksScreen() {
           !query.error && <ActivityIndicator aria-label="Loading more" color={colors.accentIcon} />
         }
       />
-      {!selection.ids && <NewTaskButton />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { createAccountStore } from './accountStore';
 
 /** The one sheet or menu that is open. iOS cannot present a modal while it dismisses another. */
@@ -8,6 +9,8 @@ let opened = 0;
 /** Shows `Component`, and resolves with what it passes to `onAnswer`: nothing when dismissed. */
 export function ask(Component, props) {
   useDialogs.getState().dialog?.onAnswer();
+  // A sheet makes room only for a keyboard that opens after it.
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const key = ++opened;
     function onAnswer(answer) {

@@ -33,7 +33,7 @@ export function TaskOverview({ task, events }) {
           <DueLine task={task} />
           <IconLine icon="edit-3">Created by {task.creatorName}</IconLine>
           {task.completedAt && (
-            <IconLine icon="check-circle">Approved {momentText(task.completedAt)}</IconLine>
+            <IconLine icon="check-circle">Approved: {momentText(task.completedAt)}</IconLine>
           )}
         </Stack>
         <Ring

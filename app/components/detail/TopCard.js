@@ -21,7 +21,7 @@ export function DueLine({ task }) {
       Overdue: {due}
     </IconLine>
   ) : (
-    <IconLine icon="calendar">Due {due}</IconLine>
+    <IconLine icon="calendar">Due: {due}</IconLine>
   );
 }
 

@@ -38,10 +38,7 @@ export function ConflictPanel({ conflict, newer, form, nameOf }) {
               <Text variant="label" style={FILL}>
                 You both changed the {FIELD_LABELS[name]}
               </Text>
-              <LinkButton
-                title="Keep theirs"
-                onPress={() => form.setValue(name, newer[name], { shouldDirty: true })}
-              />
+              <LinkButton title="Keep theirs" onPress={() => form.setValue(name, newer[name])} />
             </Row>
             <Version label="Theirs" text={show(name, newer)} />
             <Version label="Yours" text={show(name, mine)} />

@@ -6,8 +6,7 @@ import { GAP } from '../../theme';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
-import { Icon } from '../ui/Icon';
-import { Row, Stack } from '../ui/Layout';
+import { Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -20,31 +19,32 @@ function standingOf(person) {
 
 export const PersonCard = memo(function PersonCard({ person }) {
   const { jobTitle, supervisorName, phoneExtension } = person;
-  const facts = [
-    jobTitle,
-    supervisorName && `Reports to ${supervisorName}`,
-    phoneExtension && `Ext. ${phoneExtension}`,
-  ];
+  const job = [jobTitle, phoneExtension && `Ext. ${phoneExtension}`].filter(Boolean).join(' · ');
   return (
     <Card as={Touchable} onPress={() => openPersonEditor(person.id)} style={styles.card}>
       <Avatar name={person.name} size={48} />
-      <Stack fill gap={4}>
+      <Stack fill gap={0}>
         <Text variant="cardTitle" numberOfLines={2}>
           {person.name}
         </Text>
-        <Text variant="meta" tone="muted" numberOfLines={2}>
-          {facts.filter(Boolean).join(' · ') || person.email}
+        <Text variant="meta" tone="muted" numberOfLines={1}>
+          {job || person.email}
         </Text>
-        <Row wrap gap={6}>
-          <Chip label={ROLE_LABELS[person.role]} hue={ROLE_HUES[person.role]} />
-          <Chip {...standingOf(person)} />
-        </Row>
+        {supervisorName && (
+          <Text variant="meta" tone="muted" numberOfLines={2}>
+            Reports to {supervisorName}
+          </Text>
+        )}
       </Stack>
-      <Icon name="chevron-right" tone="muted" />
+      <Stack gap={4} style={styles.chips}>
+        <Chip label={ROLE_LABELS[person.role]} hue={ROLE_HUES[person.role]} />
+        <Chip {...standingOf(person)} />
+      </Stack>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: GAP, padding: 14, marginBottom: GAP },
+  chips: { alignItems: 'flex-end' },
 });

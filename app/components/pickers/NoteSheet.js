@@ -1,5 +1,6 @@
 import { INPUTS } from '../../../rules/inputs.js';
 import { useRecentReasons } from '../../hooks/useRecentReasons';
+import { useSheetAutoFocus } from '../../hooks/useSheetAutoFocus';
 import { ask } from '../../store/dialogs';
 import { saveDraft, useDraft } from '../../store/drafts';
 import { moveTask } from '../../store/taskActions';
@@ -47,6 +48,7 @@ function NoteSheet({ task, move, title, label, placeholder, save, onAnswer }) {
   const type = (text) => saveDraft(task.id, move, text);
   const note = INPUTS.note.clean(draft);
   const error = INPUTS.note.check(note);
+  const autoFocus = useSheetAutoFocus();
   const needsReason = move === 'reopen';
 
   const footer = (
@@ -60,7 +62,7 @@ function NoteSheet({ task, move, title, label, placeholder, save, onAnswer }) {
   return (
     <Sheet title={title} subtitle={task.title} onClose={onAnswer} footer={footer}>
       <TextField
-        autoFocus
+        {...autoFocus}
         multiline
         label={label}
         placeholder={placeholder}

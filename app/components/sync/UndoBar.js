@@ -1,20 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { undo, useUndo } from '../../store/undo';
-import { COLUMN, FLOATING_SHADOW, GUTTER, RADIUS, useColors } from '../../theme';
+import { FLOATING_SHADOW, GAP, GUTTER, RADIUS, useColors } from '../../theme';
 import { LinkButton } from '../ui/Button';
 import { FILL, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
-// Clears the tab bar and any pinned button.
-const LIFT = 88;
-
 export function UndoBar() {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
   const offer = useUndo(({ offers }) => offers.at(-1));
+  useAnnouncement(offer && `${offer.message}: ${offer.subject}`);
   return (
-    <View aria-live="polite" style={[styles.frame, { bottom: insets.bottom + LIFT }]}>
+    <View aria-live="polite">
       {offer && (
         <Row role="status" style={[styles.bar, { backgroundColor: colors.snackbar }]}>
           <View style={FILL}>
@@ -38,11 +35,9 @@ export function UndoBar() {
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'box-none' },
   bar: {
-    ...COLUMN,
     ...FLOATING_SHADOW,
-    maxWidth: 480,
+    marginBottom: GAP,
     borderRadius: RADIUS.tile,
     paddingLeft: GUTTER,
     paddingVertical: 6,

@@ -1,24 +1,22 @@
 import { StyleSheet } from 'react-native';
 import { RECENTLY_CLOSED_DAYS } from '../../../rules/grouping.js';
 import { TOUCH } from '../../theme';
-import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { FILL, Row } from '../ui/Layout';
+import { CountBubble } from '../ui/Pill';
 import { Heading, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const GROUPS = {
-  overdue: { title: 'Overdue', hue: 'red' },
-  today: { title: 'Today', hue: 'amber' },
-  upcoming: { title: 'Upcoming', hue: 'blue' },
-};
+const TITLES = { overdue: 'Overdue', today: 'Today', upcoming: 'Upcoming' };
 
 export function GroupHeading({ group, count, isDoneShown, onToggleDone }) {
   if (group !== 'done') {
     return (
       <Row style={styles.heading}>
-        <Heading variant="cardTitle">{GROUPS[group].title}</Heading>
-        <Chip label={count} hue={GROUPS[group].hue} />
+        <Heading variant="cardTitle" tone={group === 'overdue' ? 'danger' : 'text'}>
+          {TITLES[group]}
+        </Heading>
+        <CountBubble count={count} />
       </Row>
     );
   }
@@ -26,7 +24,7 @@ export function GroupHeading({ group, count, isDoneShown, onToggleDone }) {
     <Touchable label={`Done, ${count}`} aria-expanded={isDoneShown} onPress={onToggleDone}>
       <Row>
         <Text variant="cardTitle">Done</Text>
-        <Chip label={count} hue="green" />
+        <CountBubble count={count} />
         <Text variant="meta" tone="muted" style={FILL}>
           Last {RECENTLY_CLOSED_DAYS} days
         </Text>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { countOf } from '../../../rules/text.js';
 import { ask } from '../../store/dialogs';
 import { setFilters } from '../../store/listFilters';
@@ -8,6 +8,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { FILL, Row } from '../ui/Layout';
 import { OptionSheet } from '../ui/Option';
+import { CountBubble } from '../ui/Pill';
 import { SearchField } from '../ui/SearchField';
 import { Heading, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -36,13 +37,7 @@ function FilterButton({ count, isOpen, onPress }) {
       onPress={onPress}
       style={[styles.filterButton, isLit && { borderColor: colors.accentIcon }]}>
       <Icon name="sliders" tone={isLit ? 'accent' : 'text'} />
-      {count > 0 && (
-        <View style={[styles.badge, { backgroundColor: colors.brand }]}>
-          <Text center variant="chip" tone="ink">
-            {count}
-          </Text>
-        </View>
-      )}
+      {count > 0 && <CountBubble count={count} tone="ink" fill="brand" style={styles.badge} />}
     </Card>
   );
 }
@@ -93,5 +88,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: RADIUS.tile,
   },
-  badge: { position: 'absolute', top: -6, right: -6, minWidth: 19, padding: 2, borderRadius: 10 },
+  badge: { position: 'absolute', top: -6, right: -6 },
 });

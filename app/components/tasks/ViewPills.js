@@ -13,7 +13,11 @@ const TITLES = {
 };
 
 export const ViewPills = ({ filters, counts }) => (
-  <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+  <ScrollView
+    horizontal
+    keyboardShouldPersistTaps="handled"
+    showsHorizontalScrollIndicator={false}
+    style={styles.strip}>
     <Row gap={6} role="radiogroup" aria-label="Show" style={styles.pills}>
       {Object.entries(TITLES).map(([view, title]) => (
         <Pill

@@ -10,7 +10,7 @@ export const STATUS_LOOKS = {
 export const PRIORITY_LOOKS = {
   urgent: { hue: 'red', icon: 'chevrons-up' },
   high: { hue: 'amber', icon: 'chevron-up' },
-  normal: { hue: 'blue', icon: 'minus' },
+  normal: { hue: 'grey', icon: 'minus' },
   low: { hue: 'grey', icon: 'chevron-down' },
 };
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { RADIUS, TYPE, useColors } from '../../theme';
 import { Icon } from './Icon';
 import { FILL, Row, Stack } from './Layout';
@@ -13,7 +13,13 @@ export function BareInput({ style, ...rest }) {
     <TextInput
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       placeholderTextColor={colors.muted}
-      style={[TYPE.input, { color: colors.text }, styles.bare, style]}
+      style={[
+        TYPE.input,
+        { color: colors.text },
+        styles.bare,
+        !rest.multiline && styles.oneLine,
+        style,
+      ]}
       {...rest}
     />
   );
@@ -118,6 +124,8 @@ export function PickerField({ label, value, placeholder, error, hint, onPress })
 const styles = StyleSheet.create({
   // The box around the input shows its focus.
   bare: { outlineWidth: 0, outlineStyle: 'solid', minWidth: 0 },
+  // iOS draws one line of input too low when it has a line height.
+  oneLine: Platform.select({ ios: { lineHeight: undefined }, default: {} }),
   box: { borderRadius: RADIUS.field, borderWidth: 1 },
   label: { paddingHorizontal: 14, paddingTop: 10 },
   // Reaches up behind the label, so that a tap anywhere in the box lands on the input.

@@ -14,7 +14,7 @@ export function LongText({ text, lines }) {
   const isCut = !isWhole && likelyLines > lines + 1;
   return (
     <View>
-      <Text selectable numberOfLines={isCut ? lines : undefined}>
+      <Text selectable={!isCut} numberOfLines={isCut ? lines : undefined}>
         {text}
       </Text>
       {isCut && (

@@ -5,6 +5,7 @@ export function Meter({ percent, label, tone = 'accentIcon', rounded }) {
   const colors = useColors();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

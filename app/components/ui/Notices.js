@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { COLUMN, FLOATING_SHADOW } from '../../theme';
 import { IconTile } from './Avatar';
 import { IconButton, LinkButton } from './Button';
@@ -9,6 +10,7 @@ import { Stack } from './Layout';
 import { Text } from './Text';
 
 function Notice({ hue, icon, isVisible, text1, text2, props: { onRetry }, hide }) {
+  useAnnouncement(isVisible && text1);
   if (!isVisible) return null;
 
   function retry() {

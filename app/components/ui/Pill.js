@@ -5,6 +5,14 @@ import { Row, SHRINK } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+export const CountBubble = ({ count, tone, fill = 'track', style }) => (
+  <View style={[styles.count, { backgroundColor: useColors()[fill] }, style]}>
+    <Text center variant="chip" tone={tone}>
+      {count}
+    </Text>
+  </View>
+);
+
 /** A rounded choice. Give it the role radio or checkbox when it has an `on` state to announce. */
 export function Pill({ title, count, icon, on, role, ...rest }) {
   const colors = useColors();
@@ -20,11 +28,12 @@ export function Pill({ title, count, icon, on, role, ...rest }) {
           {title}
         </Text>
         {count !== undefined && (
-          <View style={[styles.count, { backgroundColor: on ? colors.veil : colors.track }]}>
-            <Text center variant="chip" tone={tone}>
-              {count}
-            </Text>
-          </View>
+          <CountBubble
+            count={count}
+            tone={tone}
+            fill={on ? 'veil' : 'track'}
+            style={styles.tucked}
+          />
         )}
         {icon && <Icon name={icon} size={14} tone={tone} />}
       </Row>
@@ -53,7 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     paddingHorizontal: 5,
     paddingVertical: 2,
-    marginRight: -4,
   },
+  tucked: { marginRight: -4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -1,13 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, GAP, GUTTER, useColors } from '../../theme';
 import { OfflineBar } from '../sync/OfflineBar';
+import { UndoBar } from '../sync/UndoBar';
 import { FILL } from './Layout';
 
 /** A page that stays clear of the system's bars and the keyboard, with `footer` pinned below. */
-export function Screen({ header, footer, children }) {
+export function Screen({ header, footer, floating, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
@@ -23,7 +24,13 @@ export function Screen({ header, footer, children }) {
         <OfflineBar />
         <View style={[FILL, COLUMN]}>
           {header}
-          <View style={FILL}>{children}</View>
+          <View style={FILL}>
+            {children}
+            <View style={styles.overlay}>
+              {floating}
+              <UndoBar />
+            </View>
+          </View>
           {footer}
         </View>
       </View>
@@ -39,6 +46,13 @@ const styles = StyleSheet.create({
   content: { padding: GUTTER, paddingTop: 8, gap: GAP, flexGrow: 1 },
   // A gap would throw off a virtualized list's measurements, so its rows carry margins.
   listContent: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 96, flexGrow: 1 },
+  overlay: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
   footer: { paddingHorizontal: GUTTER, paddingVertical: GAP, gap: 8, borderTopWidth: 1 },
 });
 
@@ -54,6 +68,7 @@ export const ScreenScroll = (props) => (
 export const SCREEN_LIST = {
   keyboardShouldPersistTaps: 'handled',
   contentContainerStyle: styles.listContent,
+  keyboardDismissMode: Platform.select({ native: 'on-drag' }),
   initialNumToRender: 8,
   windowSize: 7,
 };

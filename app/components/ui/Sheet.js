@@ -33,12 +33,13 @@ function useRise() {
 export function Sheet({ title, subtitle, onClose, list, footer, children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const rise = useRise();
   const panel = { backgroundColor: colors.card, paddingBottom: insets.bottom + GUTTER };
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.frame, { paddingTop: insets.top + 24 }]}>
-      <Animated.View style={[styles.panel, panel, useRise()]}>
+      <Animated.View onAccessibilityEscape={() => onClose?.()} style={[styles.panel, panel, rise]}>
         <Row style={styles.head}>
           <View style={FILL}>
             <Heading id={DIALOG_TITLE_ID}>{title}</Heading>
@@ -74,7 +75,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  head: { minHeight: 72, paddingLeft: GUTTER, paddingRight: 8, paddingTop: 18, paddingBottom: 10 },
+  head: { paddingLeft: GUTTER, paddingRight: 8, paddingTop: 20, paddingBottom: 10 },
   body: { paddingHorizontal: GUTTER, gap: GAP },
   footer: { paddingHorizontal: GUTTER, paddingTop: GUTTER },
 });
