@@ -6,7 +6,7 @@ import { forbidden, notFound } from '../errors.js';
 export const priorityRank = (priority) => PRIORITIES.indexOf(priority);
 
 /** Adds the columns that lists search and sort by. */
-const toColumns = (fields) => ({
+export const toColumns = (fields) => ({
   ...fields,
   ...(fields.title && { foldedTitle: foldText(fields.title) }),
   ...(fields.priority && { priorityRank: priorityRank(fields.priority) }),
