@@ -3,6 +3,7 @@ import { checkHealth } from '../api/account';
 import { createAccountStore } from './accountStore';
 
 const PROBE_MS = 5000;
+const RECONNECT_GAP_MS = 3000;
 
 /** Online means that our own server answered the latest call, whatever the device believes. */
 export const useNetwork = createAccountStore({ online: true });
@@ -11,8 +12,31 @@ export const useIsOnline = () => useNetwork((state) => state.online);
 
 export const setOnline = (online) => useNetwork.setState({ online });
 
-export const onReconnect = (listener) =>
-  useNetwork.subscribe((state, before) => state.online && !before.online && listener());
+/**
+ * Calls `listener` when the server answers again, but at most once in RECONNECT_GAP_MS. Where reads
+ * get through and writes do not, each would otherwise set off the other without end.
+ */
+export function onReconnect(listener) {
+  let calledAt = 0;
+  let timer;
+
+  function call() {
+    calledAt = Date.now();
+    listener();
+  }
+
+  const unsubscribe = useNetwork.subscribe((state, before) => {
+    if (!state.online || before.online) return;
+    clearTimeout(timer);
+    const gapLeft = Math.min(calledAt - Date.now(), 0) + RECONNECT_GAP_MS;
+    if (gapLeft > 0) timer = setTimeout(call, gapLeft);
+    else call();
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
 
 // The client reports the outcome through setOnline.
 const probe = () => checkHealth().catch(() => {});
