@@ -7,13 +7,6 @@ const KEY = 'doneby/server';
 /** The web app belongs to the server that served it. A phone can be pointed at any. */
 export const canChooseServer = Platform.OS !== 'web';
 
-export async function recallServer() {
-  if (!canChooseServer) return location.origin;
-  return (await AsyncStorage.getItem(KEY)) ?? Constants.expoConfig.extra?.serverUrl ?? null;
-}
-
-export const rememberServer = (server) => AsyncStorage.setItem(KEY, server);
-
 /** Takes a bare host name, or the whole link from an invitation. */
 export const serverInput = {
   clean(typed) {
@@ -32,3 +25,16 @@ export const serverInput = {
     }
   },
 };
+
+function builtInServer() {
+  const address = serverInput.clean(Constants.expoConfig.extra?.serverUrl ?? '');
+  return serverInput.check(address) ? null : address;
+}
+
+export async function recallServer() {
+  if (!canChooseServer) return location.origin;
+  return (await AsyncStorage.getItem(KEY).catch(() => null)) ?? builtInServer();
+}
+
+// On a full device the address is asked for again at the next launch.
+export const rememberServer = (server) => AsyncStorage.setItem(KEY, server).catch(() => {});

@@ -11,10 +11,14 @@ const inOrder = (operation) => turns.acquire('outbox', operation);
 const keysOf = async (account) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(account)));
 
+const readEdit = async (key) => JSON.parse(await AsyncStorage.getItem(key));
+
+/** What cannot be read is left where it is, so that it stops neither the app nor other edits. */
 export const loadEdits = (account) =>
   inOrder(async () => {
-    const entries = await AsyncStorage.multiGet(await keysOf(account));
-    return entries.map(([, saved]) => JSON.parse(saved)).filter(Boolean);
+    const keys = await keysOf(account).catch(() => []);
+    const readings = await Promise.allSettled(keys.map(readEdit));
+    return readings.map(({ value }) => value).filter(Boolean);
   });
 
 // The wait for Undo is not stored: after a restart the edit goes at once.

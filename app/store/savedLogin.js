@@ -12,7 +12,13 @@ export async function recallLogin() {
   }
 }
 
-export const rememberLogin = (login) => writeSecret(KEY, JSON.stringify(login));
+export async function rememberLogin(login) {
+  try {
+    await writeSecret(KEY, JSON.stringify(login));
+  } catch {
+    // With a broken keystore, the session lasts until the app is closed.
+  }
+}
 
 export async function forgetLogin({ token }) {
   // Another browser tab may have signed someone else in since.

@@ -65,7 +65,7 @@ async function end(error) {
     wasDisabled: error?.code === 'disabled',
   });
   resetAccountStores();
-  await Promise.all([
+  await Promise.allSettled([
     forgetLogin(login),
     wipeDeviceCopy(accountOf(login)),
     pushChannel.unregister(),
