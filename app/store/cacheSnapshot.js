@@ -3,6 +3,15 @@
 const BUDGET_CHARACTERS = 600_000;
 const MOST_QUERIES = 100;
 
+const taskIdsOf = ({ pages }) => pages.flatMap((page) => page.taskIds ?? []);
+
+/** The first of each list, then the second of each, so that a long list crowds out no other. */
+const inTurns = (lists) =>
+  lists
+    .flatMap((ids) => ids.map((id, place) => ({ id, place })))
+    .sort((a, b) => a.place - b.place)
+    .map(({ id }) => id);
+
 /** As much of the cache as fits on the device, most recently used first. */
 export function snapshotOf({ tasks, logs, queries }) {
   const snapshot = { tasks: {}, logs: {}, queries: {} };
@@ -23,8 +32,7 @@ export function snapshotOf({ tasks, logs, queries }) {
     // Without ETags, the next start fetches the tasks that did not fit.
     keep('queries', key, { usedAt, pages: pages.map(({ etag, ...page }) => page) });
   }
-  const pages = recent.flatMap(([, entry]) => entry.pages);
-  for (const id of pages.flatMap((page) => page.taskIds ?? [])) {
+  for (const id of inTurns(recent.map(([, entry]) => taskIdsOf(entry)))) {
     keep('tasks', id, tasks[id]);
     keep('logs', id, logs[id]);
   }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onLeave } from '../platform/appPresence';
+import { isInBackground, onLeave } from '../platform/appPresence';
 import { useCache } from './cache';
 import { snapshotOf } from './cacheSnapshot';
 import { useDrafts } from './drafts';
@@ -53,6 +53,8 @@ export function keepDeviceCopy(account) {
   function noteChange(part) {
     if (changed.size === 0) timer = setTimeout(saveChanged, SAVE_DELAY_MS);
     changed.add(part);
+    // In the background timers stop, and the system may end the app without notice.
+    if (isInBackground()) saveChanged();
   }
 
   const stops = [
