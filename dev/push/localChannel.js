@@ -20,7 +20,6 @@ async function loadState(userId) {
   if (saved?.userId === userId) return saved;
   // A newly signed-in device starts from now.
   const { body } = await readNotifications({ limit: 1 });
-  await putDevice(Platform.OS);
   return { userId, lastId: body.latestId, scheduled: {} };
 }
 
@@ -29,19 +28,23 @@ async function readNews(after) {
   return nextCursor ? [...items, ...(await readNews(items.at(-1).id))] : items;
 }
 
+async function announce({ type, taskId, title, body }) {
+  const message = { taskId: type === 'unassigned' ? null : taskId };
+  handlers.forEach((handler) => handler({ ...message, opened: false }));
+  await tray.show({ topic: taskId, title, body, message });
+}
+
 async function deliver(state) {
+  const records = await readNews(state.lastId);
   const newestByTask = new Map();
-  for (const record of await readNews(state.lastId)) {
+  for (const record of records) {
     const wasShown =
       record.type === 'reminder' && !(await claimReminder(state.scheduled, record.taskId));
     if (!wasShown) newestByTask.set(record.taskId, record);
-    state.lastId = record.id;
   }
-  for (const { type, taskId, title, body } of newestByTask.values()) {
-    const message = { taskId: type === 'unassigned' ? null : taskId };
-    await tray.show({ topic: taskId, title, body, message });
-    handlers.forEach((handler) => handler({ ...message, opened: false }));
-  }
+  // A message that the system refuses must not hold up the others.
+  await Promise.allSettled([...newestByTask.values()].map(announce));
+  state.lastId = records.at(-1)?.id ?? state.lastId;
 }
 
 async function poll(userId) {
@@ -56,12 +59,14 @@ async function poll(userId) {
 
 export const pushChannel = {
   register(userId) {
+    let device;
+    const storeDevice = async () => (device ??= await putDevice(Platform.OS));
+
+    // Whatever fails is tried again by the next run.
     function run() {
-      running ??= poll(userId)
-        // The next poll starts from the same record.
-        .catch(() => {})
-        .finally(() => (running = null));
+      running ??= Promise.allSettled([storeDevice(), poll(userId)]).then(() => (running = null));
     }
+
     const timer = setInterval(run, POLL_MS);
     const stops = [onReturn(run), onLeave(run), () => clearInterval(timer)];
     stopPolling = () => stops.forEach((stop) => stop());

@@ -18,6 +18,19 @@ async function waitingInSystem() {
   return new Map(reminders.map(({ taskId, signature }) => [taskId, signature]));
 }
 
+async function handOver(scheduled, { task, date, signature }) {
+  await Notifications.scheduleNotificationAsync({
+    identifier: reminderId(task.id),
+    content: {
+      title: task.title,
+      body: `Due ${fixedMomentText(task.dueAt)}.`,
+      data: { taskId: task.id, signature },
+    },
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
+  });
+  scheduled[task.id] = task.dueAt;
+}
+
 async function withdraw(scheduled, taskId) {
   await Notifications.cancelScheduledNotificationAsync(reminderId(taskId));
   delete scheduled[taskId];
@@ -61,21 +74,9 @@ export async function scheduleReminders(scheduled, userId) {
     if (!wanted.some(({ task }) => task.id === taskId)) await withdraw(scheduled, taskId);
   }
 
-  for (const { task, date, signature } of wanted) {
-    if (waiting.get(task.id) === signature || date <= Date.now()) continue;
-    await Notifications.scheduleNotificationAsync({
-      identifier: reminderId(task.id),
-      content: {
-        title: task.title,
-        body: `Due ${fixedMomentText(task.dueAt)}.`,
-        data: { taskId: task.id, signature },
-      },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date,
-        channelId: CHANNEL_ID,
-      },
-    });
-    scheduled[task.id] = task.dueAt;
-  }
+  const missing = wanted.filter(
+    ({ task, date, signature }) => waiting.get(task.id) !== signature && date > Date.now()
+  );
+  // One that the system refuses is still missing at the next poll.
+  await Promise.allSettled(missing.map((reminder) => handOver(scheduled, reminder)));
 }

@@ -54,9 +54,13 @@ export function onTap(listener) {
     listener({ taskId: response.notification.request.content.data.taskId });
   }
   const tapThatLaunchedTheApp = Notifications.getLastNotificationResponse();
-  if (tapThatLaunchedTheApp) setTimeout(() => respond(tapThatLaunchedTheApp));
+  // Waits a turn, so that the navigator is ready.
+  const timer = tapThatLaunchedTheApp && setTimeout(() => respond(tapThatLaunchedTheApp));
   const subscription = Notifications.addNotificationResponseReceivedListener(respond);
-  return () => subscription.remove();
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
 }
 
 export const withdrawAll = () =>

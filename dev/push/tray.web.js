@@ -1,9 +1,21 @@
 const shown = new Map();
 const tapListeners = new Set();
 
+// Chrome on Android offers the permission, but shows notifications only from a service worker.
+// Without permission, this attempt shows nothing.
+function canShowFromPage() {
+  try {
+    new Notification('').close();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export async function getPermission() {
   if (!window.isSecureContext || !window.Notification) return 'unavailable';
-  return Notification.permission === 'default' ? 'unasked' : Notification.permission;
+  if (Notification.permission !== 'default') return Notification.permission;
+  return canShowFromPage() ? 'unasked' : 'unavailable';
 }
 
 export async function requestPermission() {
