@@ -10,6 +10,7 @@ module.exports = {
   description: 'Who does it, and by when.',
   version,
   icon: './assets/icon.png',
+  primaryColor: navy,
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: identifier,
@@ -25,14 +26,11 @@ module.exports = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: navy,
     },
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // The first plugin has the last word.
+    ['./plugins/withoutUnusedPermissions', { usesRemotePush: Boolean(process.env.PUSH_CHANNEL) }],
     'expo-font',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
@@ -43,6 +41,7 @@ module.exports = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: brand.orange }],
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
   ],
+  // Where the server serves the web app.
   experiments: { baseUrl: '/app' },
   extra: { serverUrl: process.env.SERVER_URL, sentryDsn: process.env.SENTRY_DSN },
 };
