@@ -15,7 +15,7 @@ export const nameOf = (column) =>
 const selectPeople = (db) =>
   db.selectFrom('users').selectAll().select(nameOf('users.supervisorId').as('supervisorName'));
 
-const withFoldedName = (fields) =>
+export const withFoldedName = (fields) =>
   'name' in fields ? { ...fields, foldedName: foldText(fields.name) } : fields;
 
 export const newPersonRow = (fields, now) => ({
