@@ -40,7 +40,7 @@ export default defineConfig([
   },
   {
     files: ['server/**'],
-    ignores: ['server/db/**', 'server/auth/**', 'server/notifications/reminders.js'],
+    ignores: ['server/{auth,backup,db}/**', 'server/notifications/reminders.js'],
     rules: {
       'no-restricted-syntax': [
         'error',

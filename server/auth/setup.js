@@ -29,6 +29,8 @@ export async function isSetupCode(db, code) {
   return Boolean(await match.executeTakeFirst());
 }
 
+export const voidSetupCodes = (db) => db.deleteFrom('all_setup_codes').execute();
+
 /** Creates the organization and gives its first Admin. */
 export async function createOrganization({ db, now }, { organizationName, name, email }) {
   if (!organizationName || !name) {
@@ -39,6 +41,6 @@ export async function createOrganization({ db, now }, { organizationName, name, 
   const admin = newPersonRow({ orgId: org.id, name, email, role: 'admin' }, now);
   await db.insertInto('all_organizations').values(org).execute();
   await db.insertInto('all_users').values(admin).execute();
-  await db.deleteFrom('all_setup_codes').execute();
+  await voidSetupCodes(db);
   return admin;
 }

@@ -20,6 +20,7 @@ export async function openDatabase({ databaseUrl, sqliteFile }, { migrate = fals
   }
 
   return {
+    engineName: databaseUrl ? 'postgres' : 'sqlite',
     /** Where the data is, fit to print: it holds no password. */
     location,
     /** For single statements. The scoped views are empty here. */
