@@ -1,4 +1,4 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
@@ -8,7 +8,7 @@ export function sendSecurityHeaders(app) {
   // Over plain HTTP on an office network, the headers meant for HTTPS stop the app from loading.
   const isHttps = publicUrl.startsWith('https:');
 
-  app.register(helmet, {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -30,4 +30,9 @@ export function sendSecurityHeaders(app) {
     originAgentCluster: isHttps,
     xFrameOptions: { action: 'deny' },
   });
+
+  // Ahead of Fastify, which answers an unreadable address without running any hook.
+  app.server.prependListener('request', (request, response) =>
+    setHeaders(request, response, () => {})
+  );
 }
