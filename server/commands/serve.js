@@ -38,6 +38,9 @@ async function listen(app, { host, port }) {
 export const serve = new Command('serve')
   .description('serve the API and the web app, creating or upgrading the database first')
   .action(async () => {
+    // The log may be a file on the very disk that has filled up, and that must not end the process.
+    process.stderr.on('error', () => {});
+
     const settings = loadSettings();
     const database = await openDatabase(settings, { migrate: true });
     const app = buildApp({ settings, database, mailer: createMailer(settings) });

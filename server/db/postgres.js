@@ -7,9 +7,11 @@ const ACTOR_SETTING = 'doneby.actor_id';
 
 // Writers queue for this lock, which gives them the same one-at-a-time order as on SQLite.
 const WRITER_LOCK = sql`pg_advisory_xact_lock(hashtext('doneby.writer'))`;
+// Without this, a writer whose machine freezes or drops off the network keeps the lock for hours.
+const DROP_IF_SILENT = sql`set_config('idle_in_transaction_session_timeout', '10s', true)`;
 
-// Connection, resource, shutdown and I/O errors, and a standby that takes no writes.
-const UNAVAILABLE_STATES = /^(08|53|57|58|25006)/;
+// Connection, resource, shutdown and I/O errors, a standby that takes no writes, a dropped writer.
+const UNAVAILABLE_STATES = /^(08|53|57|58|25006|25P03)/;
 // The driver gives its own connection errors no code.
 const LOST_CONNECTION = /Connection terminated|not queryable|timeout exceeded|Query read timeout/;
 
@@ -56,6 +58,8 @@ const ddl = {
     `create trigger ${name} after ${operation} on ${table}
       for each row when (${when}) execute function ${name}()`,
   ],
+  // PostgreSQL gathers its own statistics.
+  assumeStatistics: () => [],
 };
 
 export function postgresEngine(url) {
@@ -64,9 +68,9 @@ export function postgresEngine(url) {
   // Each statement must see what the writer before it in the queue committed.
   const latest = db.transaction().setIsolationLevel('read committed');
 
-  const runIn = (builder, locks) => (actorId, work) =>
+  const runIn = (builder, preparations) => (actorId, work) =>
     builder.execute(async (transaction) => {
-      await sql`select ${sql.join([setActor(actorId), ...locks])}`.execute(transaction);
+      await sql`select ${sql.join([setActor(actorId), ...preparations])}`.execute(transaction);
       return work(transaction);
     });
 
@@ -74,7 +78,7 @@ export function postgresEngine(url) {
     db,
     location: withoutSecrets(url),
     read: runIn(snapshot, []),
-    write: runIn(latest, [WRITER_LOCK]),
+    write: runIn(latest, [DROP_IF_SILENT, WRITER_LOCK]),
     isUnavailable,
     ddl,
   };
