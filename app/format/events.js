@@ -63,5 +63,8 @@ export function foldProgress(events) {
 /** Who changed what after the version `updatedAt`, as sentences. */
 export const changesSince = (events, updatedAt) =>
   foldProgress(events.filter((event) => event.type !== 'comment' && event.at > updatedAt))
-    .map((event) => `${event.actorName} ${phraseOf(event)}.`)
+    .map(
+      (event) =>
+        `${event.actorName} ${event.field === 'title' ? 'changed the title' : phraseOf(event)}.`
+    )
     .join(' ');

@@ -1,5 +1,5 @@
 import { useDebounce } from 'use-debounce';
-import { paramsOf, useListFilters } from '../store/listFilters';
+import { paramsOf, useListFilters, viewOf, VIEWS } from '../store/listFilters';
 import { useMe } from '../store/profile';
 import { taskCountsQuery, tasksQuery } from '../store/resources';
 import { useScreenQuery } from './useScreenQuery';
@@ -8,13 +8,28 @@ import { useSteadyRows } from './useSteadyRows';
 const TYPING_MS = 200;
 
 export function useTaskList() {
+  const me = useMe();
   const filters = useListFilters();
-  const [search] = useDebounce(filters.search, TYPING_MS);
-  const params = paramsOf({ ...filters, search: filters.search && search }, useMe());
-  const list = tasksQuery({ ...params, sort: filters.sort });
+  const [typed] = useDebounce(filters.search, TYPING_MS);
+  const settled = { ...filters, search: filters.search && typed };
 
+  const list = tasksQuery({ ...paramsOf(settled, me), sort: filters.sort });
   const query = useScreenQuery(list);
-  const counts = useScreenQuery(taskCountsQuery(params)).data;
   const [ids, touchHandlers] = useSteadyRows(query.items, list.key);
-  return { filters, listKey: list.key, query, counts, ids, touchHandlers };
+
+  // The pills share one set of counts, which does not blink as they are switched.
+  const view = viewOf(filters);
+  const counts = useScreenQuery(
+    taskCountsQuery(paramsOf({ ...settled, ...(view && VIEWS.open) }, me))
+  ).data;
+
+  return {
+    filters,
+    listKey: list.key,
+    query,
+    counts,
+    total: counts?.[view ?? 'total'],
+    ids,
+    touchHandlers,
+  };
 }

@@ -19,7 +19,6 @@ export const VIEWS = {
   submitted: { ...ANY_STATE, status: ['submitted'] },
   overdue: { ...ANY_STATE, overdue: true },
   blocked: { ...ANY_STATE, status: ['blocked'] },
-  all: ANY_STATE,
 };
 
 const DEFAULTS = { ...VIEWS.open, ...NO_NARROWING, search: '', sort: 'due' };

@@ -27,5 +27,6 @@ export const TYPE = {
   strong: bold(15, 22),
   meta: medium(13, 18),
   label: bold(13, 18),
+  smallLabel: bold(12, 16),
   chip: bold(11, 15),
 };

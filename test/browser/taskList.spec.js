@@ -55,6 +55,7 @@ test('each filter narrows the list, and Clear undoes it', async ({ signedIn, com
   await maya.tap('Filters');
   for (const [filter, titles] of [
     ['To do', ['Gate', 'Roof']],
+    ['Any status', ['Late', 'Café tables', 'Gate', 'Bins', 'Roof']],
     ['High', ['Gate']],
     ['Next 7 days', ['Café tables', 'Gate']],
     ['Mine', ['Budget']],

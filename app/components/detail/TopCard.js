@@ -25,16 +25,18 @@ export function DueLine({ task }) {
   );
 }
 
-export function TopCard({ task, children }) {
+export function TopCard({ task, compact, children }) {
   const isUnsent = useLingering(task.hasUnsentEdits);
   return (
-    <Card testID="top-card" style={styles.card}>
-      <Row wrap gap={6}>
-        <StatusChip status={task.status} />
-        <PriorityChip priority={task.priority} />
-        {isUnsent && <UnsentChip />}
-      </Row>
-      <Heading selectable variant={titleVariant(task.title)}>
+    <Card testID="top-card" style={[styles.card, compact && styles.compact]}>
+      {!compact && (
+        <Row wrap gap={6}>
+          <StatusChip status={task.status} />
+          <PriorityChip priority={task.priority} />
+          {isUnsent && <UnsentChip />}
+        </Row>
+      )}
+      <Heading selectable variant={compact ? 'strong' : titleVariant(task.title)}>
         {task.title}
       </Heading>
       {children}
@@ -42,4 +44,7 @@ export function TopCard({ task, children }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { borderRadius: RADIUS.top, padding: 18, gap: 12 } });
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.top, padding: 18, gap: 12 },
+  compact: { padding: 12, gap: 8 },
+});

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { elapsedText } from '../../format/dates';
 import { actionOf } from '../../format/events';
 import { useClock } from '../../hooks/useClock';
@@ -11,8 +11,12 @@ import { LongText } from '../ui/LongText';
 import { Quote } from '../ui/Quote';
 import { Text } from '../ui/Text';
 
+const SHORT_SCREEN = 700;
+
 /** All that a decision needs, short enough to show without scrolling. */
 export function SubmissionCard({ task, events }) {
+  const compact = useWindowDimensions().height < SHORT_SCREEN;
+  const excerpt = compact ? { variant: 'meta', lines: 2 } : { lines: 3 };
   const latest = (action) => events.findLast((event) => actionOf(event) === action);
   const submission = latest('submit');
   const reopening = latest('reopen');
@@ -21,9 +25,9 @@ export function SubmissionCard({ task, events }) {
   );
 
   return (
-    <TopCard task={task}>
+    <TopCard task={task} compact={compact}>
       <Row gap={12}>
-        <Avatar name={task.assigneeName} />
+        {!compact && <Avatar name={task.assigneeName} />}
         <View style={FILL}>
           <Text variant="strong" numberOfLines={1}>
             {task.assigneeName}
@@ -38,12 +42,12 @@ export function SubmissionCard({ task, events }) {
       </Row>
       {submission && (
         <Quote label={submission.text ? 'Their note' : 'Submitted without a note'}>
-          {Boolean(submission.text) && <LongText text={submission.text} lines={4} />}
+          {Boolean(submission.text) && <LongText text={submission.text} {...excerpt} />}
         </Quote>
       )}
       {reopening && (
-        <Callout icon="rotate-ccw" title={`Reopened before by ${reopening.actorName}`}>
-          <LongText text={reopening.text} lines={3} />
+        <Callout icon="rotate-ccw" title={`Last reopened by ${reopening.actorName}`}>
+          <LongText text={reopening.text} {...excerpt} />
         </Callout>
       )}
     </TopCard>

@@ -17,6 +17,13 @@ function ManyOf({ label, labels, chosen, onChange }) {
     onChange(values.filter((value) => chosen.includes(value) !== (value === tapped)));
   return (
     <PillGroup label={label}>
+      <Pill
+        role="checkbox"
+        title="Any"
+        label={`Any ${label.toLowerCase()}`}
+        on={chosen.length === 0}
+        onPress={() => onChange([])}
+      />
       {values.map((value) => (
         <Pill
           key={value}
@@ -67,7 +74,7 @@ export function FilterPanel({ filters, onClose }) {
         label="Status"
         labels={STATUS_LABELS}
         chosen={filters.status}
-        onChange={(status) => setFilters({ status })}
+        onChange={(status) => setFilters({ status, completedFrom: null })}
       />
       <ManyOf
         label="Priority"

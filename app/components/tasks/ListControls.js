@@ -43,7 +43,7 @@ function FilterButton({ count, isOpen, onPress }) {
 }
 
 /** What stays above the Task list as it scrolls. */
-export function ListControls({ filters, counts, selection, isPanelOpen, onTogglePanel }) {
+export function ListControls({ filters, counts, total, selection, isPanelOpen, onTogglePanel }) {
   const sort = SORT_OPTIONS.find(({ value }) => value === filters.sort);
   return (
     <>
@@ -64,7 +64,7 @@ export function ListControls({ filters, counts, selection, isPanelOpen, onToggle
       <ViewPills filters={filters} counts={counts} />
       <Row gap={16} style={styles.summaryLine}>
         <Text variant="label" tone="muted" style={FILL}>
-          {counts && countOf(counts.total, 'task')}
+          {total !== undefined && countOf(total, 'task')}
         </Text>
         <LinkButton title={`Sort: ${sort.title}`} onPress={() => pickSort(filters.sort)} />
         {selection.ids ? (

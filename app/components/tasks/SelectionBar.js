@@ -5,7 +5,7 @@ import { Footer } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { QUICK_FIELDS } from './looks';
 
-export function SelectionBar({ selection, shownIds }) {
+export function SelectionBar({ selection, shownIds, hasMore }) {
   const { ids } = selection;
 
   async function change(field) {
@@ -20,7 +20,7 @@ export function SelectionBar({ selection, shownIds }) {
           {ids.length} selected
         </Text>
         <LinkButton
-          title={`Select all ${shownIds.length}`}
+          title={`Select ${hasMore ? 'the first' : 'all'} ${shownIds.length}`}
           onPress={() => selection.set(shownIds)}
         />
       </Row>

@@ -1,5 +1,5 @@
 import { COMPLETION_WINDOW_DAYS, PRIORITY_LABELS, STATUS_LABELS } from '../../../rules/tasks.js';
-import { viewOf } from '../../store/listFilters';
+import { viewOf, VIEWS } from '../../store/listFilters';
 
 const listed = (values, labels) => values.map((value) => labels[value]).join(', ');
 
@@ -7,13 +7,13 @@ const listed = (values, labels) => values.map((value) => labels[value]).join(', 
 export function appliedFilters(filters) {
   const { status, overdue, completedFrom, priority, assignee, team, mine, assigneeInactive, due } =
     filters;
-  const onState = [
-    { title: listed(status, STATUS_LABELS), off: { status: [] } },
-    { title: overdue && 'Overdue', off: { overdue: false } },
-    { title: completedFrom && `Last ${COMPLETION_WINDOW_DAYS} days`, off: { completedFrom: null } },
+  const state = [
+    listed(status, STATUS_LABELS) || 'Any status',
+    overdue && 'overdue',
+    completedFrom && `last ${COMPLETION_WINDOW_DAYS} days`,
   ];
   return [
-    ...(viewOf(filters) ? [] : onState),
+    { title: !viewOf(filters) && state.filter(Boolean).join(' · '), off: VIEWS.open },
     { title: listed(priority, PRIORITY_LABELS), off: { priority: [] } },
     { title: assignee?.name, off: { assignee: null } },
     { title: team && `${team.name}'s team`, off: { team: null } },

@@ -6,7 +6,7 @@ import { Text } from './Text';
 const CHARACTERS_PER_LINE = 40;
 
 /** Text that is cut to `lines` when it is clearly longer, with the rest one tap away. */
-export function LongText({ text, lines }) {
+export function LongText({ text, lines, variant }) {
   const [isWhole, setWhole] = useState(false);
   const likelyLines = text
     .split('\n')
@@ -14,7 +14,7 @@ export function LongText({ text, lines }) {
   const isCut = !isWhole && likelyLines > lines + 1;
   return (
     <View>
-      <Text selectable={!isCut} numberOfLines={isCut ? lines : undefined}>
+      <Text variant={variant} selectable={!isCut} numberOfLines={isCut ? lines : undefined}>
         {text}
       </Text>
       {isCut && (

@@ -42,7 +42,7 @@ const KINDS = {
   error: (toast) => <Notice hue="red" icon="alert-circle" {...toast} />,
 };
 
-export const Notices = () => <Toast config={KINDS} topOffset={useSafeAreaInsets().top + 56} />;
+export const Notices = () => <Toast config={KINDS} topOffset={useSafeAreaInsets().top + 64} />;
 
 const styles = StyleSheet.create({
   frame: { ...COLUMN, paddingHorizontal: 12 },

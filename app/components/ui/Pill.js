@@ -14,7 +14,7 @@ export const CountBubble = ({ count, tone, fill = 'track', style }) => (
 );
 
 /** A rounded choice. Give it the role radio or checkbox when it has an `on` state to announce. */
-export function Pill({ title, count, icon, on, role, ...rest }) {
+export function Pill({ title, count, icon, on, role, shape, ...rest }) {
   const colors = useColors();
   const tone = on ? 'ink' : 'text';
   const face = {
@@ -23,17 +23,12 @@ export function Pill({ title, count, icon, on, role, ...rest }) {
   };
   return (
     <Touchable role={role} checked={role && Boolean(on)} style={styles.target} {...rest}>
-      <Row gap={5} style={[styles.pill, face]}>
-        <Text variant="label" tone={tone} numberOfLines={1} style={SHRINK}>
+      <Row gap={5} style={[styles.pill, styles[shape], face]}>
+        <Text variant={shape ? 'smallLabel' : 'label'} tone={tone} numberOfLines={1} style={SHRINK}>
           {title}
         </Text>
         {count !== undefined && (
-          <CountBubble
-            count={count}
-            tone={tone}
-            fill={on ? 'veil' : 'track'}
-            style={styles.tucked}
-          />
+          <CountBubble count={count} tone={tone} fill={on ? 'veil' : 'track'} />
         )}
         {icon && <Icon name={icon} size={14} tone={tone} />}
       </Row>
@@ -63,6 +58,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 5,
     paddingVertical: 2,
   },
-  tucked: { marginRight: -4 },
+  tight: { gap: 4, paddingLeft: 8, paddingRight: 4, justifyContent: 'center' },
+  stacked: {
+    flexDirection: 'column-reverse',
+    gap: 1,
+    paddingHorizontal: 6,
+    paddingVertical: 5,
+    borderRadius: RADIUS.tile,
+  },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });
