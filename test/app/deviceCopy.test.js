@@ -4,8 +4,8 @@ import { patchTask } from '../support/company';
 import { loseSignal, regainSignal } from './phone/network';
 import { notifications } from './phone/notifications';
 import { storage } from './phone/storage';
-import { launchAs, restartApp, tap, waitForPoll, writeComment } from './support/person';
-import { expectToSee } from './support/screen';
+import { fillIn, launchAs, restartApp, tap, waitForPoll, writeComment } from './support/person';
+import { control, expectToSee } from './support/screen';
 import { savedLog, serveCompany } from './support/server';
 
 test('a cold start with no signal shows the last lists and the tasks that were opened', async () => {
@@ -22,6 +22,18 @@ test('a cold start with no signal shows the last lists and the tasks that were o
   expectToSee(teammate.name);
   await tap('Tasks', task.title);
   expectToSee('Start with aisle 4.', 'Eli Navarro started work');
+});
+
+test('what was typed in the editor is back after the app was closed', async () => {
+  const { manager } = await serveCompany();
+  await launchAs(manager);
+  await tap('New task');
+  await fillIn({ Title: 'Count the pallets' });
+
+  await restartApp();
+  await tap('New task');
+
+  expect(control('Title')).toHaveDisplayValue('Count the pallets');
 });
 
 test('a task that is no longer theirs to see is taken off the phone', async () => {

@@ -23,4 +23,9 @@ const project = (platform) => ({
   },
 });
 
-export default { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };
+export default {
+  projects: ['ios', 'android'].map(project),
+  maxWorkers: '100%',
+  // With a cold cache, the first test of a file also compiles React Native.
+  testTimeout: 300_000,
+};

@@ -20,6 +20,7 @@ const SHARED = [
   '@react-navigation/bottom-tabs',
   '@react-navigation/native',
   '@react-navigation/native-stack',
+  'axios',
   'expo-font',
   'expo-linear-gradient',
   'expo-status-bar',
