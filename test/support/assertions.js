@@ -28,6 +28,20 @@ export const assertUnauthorized = (call) => assertRefused(call, 401, 'unauthoriz
 
 export const assertForbidden = (call) => assertRefused(call, 403, 'forbidden');
 
+/** Checks that a command fails with `message`, and gives its output. */
+export async function assertFails(running, message) {
+  const { exitCode, output } = await running;
+  assert.equal(exitCode, 1, output);
+  assert.match(output, message);
+  assert.doesNotMatch(output, /^\s+at /m, 'An operator gets a message, not a stack.');
+  return output;
+}
+
+export async function assertSucceeds(running) {
+  const { exitCode, output } = await running;
+  assert.equal(exitCode, 0, output);
+}
+
 /** The stored rows, read past the scoped views. */
 export const storedRows = (server) =>
   server.database.read(null, async (db) => {

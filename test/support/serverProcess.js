@@ -13,8 +13,9 @@ const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 
 // Runs away from the project's root and inherits no variables, so that a developer's own database
 // and mail server can never be reached from a test.
-function spawnCli(args, { env = {}, cwd = path.dirname(CLI) } = {}) {
-  const child = spawn(process.execPath, [CLI, ...args], { env, cwd });
+function spawnCli(args, { env = {}, cli = CLI, cwd = path.dirname(cli), launcher = [] } = {}) {
+  const [program, ...rest] = [...launcher, process.execPath, cli, ...args];
+  const child = spawn(program, rest, { env, cwd });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (text) => (output += text));
@@ -23,7 +24,10 @@ function spawnCli(args, { env = {}, cwd = path.dirname(CLI) } = {}) {
   return { child, exited, output: () => output };
 }
 
-/** Runs `doneby …args` to its end. */
+/**
+ * Runs `doneby …args` to its end. `cli` names another copy of the program, and `launcher` a command
+ * to run it under.
+ */
 export async function runCli(args, options) {
   const { exited, output } = spawnCli(args, options);
   return { exitCode: await exited, output: output() };
@@ -33,7 +37,7 @@ export async function runCli(args, options) {
  * The real `doneby serve` on a free port, with a temporary DATA_DIR. To restart it on the same
  * data, `kill()` it and start another with its `env`. `stop()` also removes the temporary folder.
  */
-export async function startServerProcess({ engine, env: overrides = {} } = {}) {
+export async function startServerProcess({ engine, env: overrides = {}, ...options } = {}) {
   const folder = await mkdtemp(path.join(tmpdir(), 'doneby-'));
   const storage = await storageFor(engine, overrides);
   const env = {
@@ -42,9 +46,9 @@ export async function startServerProcess({ engine, env: overrides = {} } = {}) {
     ...storage?.env,
     ...overrides,
   };
-  const { child, exited, output } = spawnCli(['serve'], { env });
+  const { child, exited, output } = spawnCli(['serve'], { env, ...options });
   const url = `http://127.0.0.1:${env.PORT}`;
-  const run = (...args) => runCli(args, { env });
+  const run = (...args) => runCli(args, { env, ...options });
 
   /** Gives the exit code. */
   function kill(signal = 'SIGTERM') {
