@@ -1,6 +1,5 @@
 import { fileURLToPath } from 'node:url';
 import compress from '@fastify/compress';
-import etag from '@fastify/etag';
 import Fastify from 'fastify';
 import { reachableUrl } from './addresses.js';
 import { authRoutes } from './auth/routes.js';
@@ -13,6 +12,7 @@ import { BODY_LIMIT_KB, readInputAsJson } from './http/input.js';
 import { loggerOptions } from './http/logging.js';
 import { sendSecurityHeaders } from './http/securityHeaders.js';
 import { compileSerializer } from './http/serializer.js';
+import { keepAnswersSmall } from './http/transfer.js';
 import { webAppRoutes } from './http/webApp.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { orgRoutes } from './org/routes.js';
@@ -23,11 +23,7 @@ const BUILT_WEB_APP = fileURLToPath(new URL('../web', import.meta.url));
 const REQUEST_TIMEOUT_MS = 30_000;
 
 async function apiRoutes(api) {
-  api.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
-  // Weak, because the tag is the same whether or not the answer is then compressed.
-  await api.register(etag, { weak: true });
+  await keepAnswersSmall(api);
   await guardRoutes(api);
 
   api.register(healthRoutes);
@@ -37,6 +33,11 @@ async function apiRoutes(api) {
   api.register(dashboardRoutes);
   api.register(orgRoutes);
   api.register(notificationRoutes);
+}
+
+async function webApp(site, { root }) {
+  await site.register(compress, { globalDecompression: false });
+  site.register(webAppRoutes, { root });
 }
 
 /**
@@ -79,8 +80,7 @@ export function buildApp({
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerNotFound);
 
-  app.register(compress, { globalDecompression: false });
   app.register(apiRoutes);
-  app.register(webAppRoutes, { root: webRoot });
+  app.register(webApp, { root: webRoot });
   return app;
 }

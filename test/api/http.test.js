@@ -40,6 +40,21 @@ test('an unchanged poll is a 304 with no body, and nothing may be cached', async
   assert.equal((await ok(poll())).items.length, 2);
 });
 
+test('a long answer is compressed in the way that the client accepts, under one tag', async (t) => {
+  const { server, employee, assign } = await openCompany(t);
+  await assign({ instructions: 'Count every shelf. '.repeat(200) });
+  const plain = await employee.api.get('/tasks');
+
+  for (const encoding of ['gzip', 'br']) {
+    const answer = await fetch(`${server.url}/tasks`, {
+      headers: { authorization: `Bearer ${employee.token}`, 'accept-encoding': encoding },
+    });
+    assert.equal(answer.headers.get('content-encoding'), encoding);
+    assert.equal(answer.headers.get('etag'), plain.headers.etag);
+    assert.deepEqual(await answer.json(), plain.body);
+  }
+});
+
 test('a body must be a JSON object of at most 100 KB', async (t) => {
   const { admin } = await openCompany(t);
   const post = (raw) => admin.api.send('POST', '/tasks', { raw });
