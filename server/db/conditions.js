@@ -13,8 +13,7 @@ export const isOneOf = (column, constants) =>
 
 /** Whether a column of folded text holds what someone typed, `%` and `_` included. */
 export function contains(column, typed) {
-  const pattern = `%${foldText(typed).replace(/[!%_]/g, '!$&')}%`;
-  return sql`${sql.ref(column)} like ${pattern} escape '!'`;
+  const escaped = foldText(typed).replace(/[!%_]/g, '!$&');
+  // SQLite would plan the statement anew each time if the whole pattern were a parameter.
+  return sql`${sql.ref(column)} like ('%' || ${escaped} || '%') escape '!'`;
 }
-
-export const countWhere = (condition) => sql`count(*) filter (where ${condition})`;

@@ -2,43 +2,44 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 import { refusedField } from '../errors.js';
 
-/** One column of an order. `schema` checks its value when that comes back in a cursor. */
-export const sortKey = (column, schema) => ({
-  expression: sql.ref(column),
-  valueIn: (row) => row[column.split('.').at(-1)],
-  schema,
-});
+// An order is `{ column: schema }`, first key first, and its last column is unique. The schemas
+// check the values that come back in a cursor. A cursor holds a position in the order, so a deep
+// page costs the same as the first and rows that come or go never shift it.
 
 const encodeCursor = (order, row) =>
-  Buffer.from(JSON.stringify(order.map((key) => key.valueIn(row)))).toString('base64url');
+  Buffer.from(JSON.stringify(Object.keys(order).map((column) => row[column]))).toString(
+    'base64url'
+  );
 
 function decodeCursor(order, cursor) {
   try {
     const values = JSON.parse(Buffer.from(cursor, 'base64url').toString());
-    return z.tuple(order.map((key) => key.schema)).parse(values);
+    return z.tuple(Object.values(order)).parse(values);
   } catch {
     throw refusedField('invalid', 'cursor', 'Use the nextCursor of this same list.');
   }
 }
 
-const expressionsOf = (order) => sql.join(order.map((key) => key.expression));
+export const columnsOf = (order) =>
+  sql.raw(
+    Object.keys(order)
+      .map((column) => `"${column}"`)
+      .join()
+  );
 
-export const inOrder = (query, order) => query.orderBy(expressionsOf(order));
+export const isAfterCursor = (order, { cursor }) =>
+  cursor ? sql`(${columnsOf(order)}) > (${sql.join(decodeCursor(order, cursor))})` : sql`true`;
 
 /**
- * Narrows `query` to the page after `cursor`, and one row more to tell whether another follows.
- * A cursor holds a position in `order`, whose last key is unique, so a deep page costs the same as
- * the first and rows that come or go never shift it.
+ * One row more than the page, to tell whether another follows. It is written into the statement,
+ * because SQLite plans anew each time that a limit is bound.
  */
-export function onePage(query, order, { cursor, limit }) {
-  const rest = cursor
-    ? query.where(sql`(${expressionsOf(order)}) > (${sql.join(decodeCursor(order, cursor))})`)
-    : query;
-  // SQLite plans a statement anew each time that its limit is bound.
-  return inOrder(rest, order).limit(sql.lit(limit + 1));
-}
+export const rowLimit = ({ limit }) => sql.lit(limit + 1);
 
-/** The answer for rows that were selected with `onePage`. */
+export const onePage = (query, order, page) =>
+  query.where(isAfterCursor(order, page)).orderBy(columnsOf(order)).limit(rowLimit(page));
+
+/** The answer for rows that were selected up to `rowLimit`. */
 export function toPage(rows, order, { limit }) {
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? encodeCursor(order, items.at(-1)) : null };

@@ -2,10 +2,9 @@ import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely } from 'kysely';
+import { groupCommits } from './groupCommits.js';
 import { TunedSqliteDialect } from './sqliteDialect.js';
 
-// Holds the task indexes of an organization with 100,000 tasks.
-const PAGE_CACHE_KB = 48_000;
 const UNAVAILABLE_CODES = /^SQLITE_(BUSY|CANTOPEN|FULL|IOERR|NOMEM|READONLY)/;
 
 function createPrivateFile(file) {
@@ -22,7 +21,8 @@ function connect(file, create) {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
-  connection.pragma(`cache_size = -${PAGE_CACHE_KB}`);
+  // Else the undo log of a write spills into a new temporary file.
+  connection.pragma('temp_store = MEMORY');
   return connection;
 }
 
@@ -55,6 +55,17 @@ const afterEachRow = ({ name, table, operation, when, statements }) => [
   `create trigger ${name} after ${operation} on ${table} when ${when} ${block(statements)}`,
 ];
 
+/**
+ * SQLite gathers no statistics by itself, and fixed ones give every installation the same plans.
+ * `noskipscan` keeps it from using an index whose first key the query leaves open.
+ */
+const assumeStatistics = ({ table, index, rowCounts }) => [
+  // The first of these creates the table of statistics, and the second loads it.
+  'analyze sqlite_schema',
+  `insert into sqlite_stat1 values ('${table}', '${index}', '${rowCounts.join(' ')} noskipscan')`,
+  'analyze sqlite_schema',
+];
+
 export function sqliteEngine(file, { create }) {
   // There is one connection, and a transaction holds it from start to end.
   let currentActorId = null;
@@ -63,21 +74,23 @@ export function sqliteEngine(file, { create }) {
   );
   const db = new Kysely({ dialect });
 
-  const runIn = (builder) => (actorId, work) =>
-    builder.execute(async (transaction) => {
-      currentActorId = actorId;
-      try {
-        return await work(transaction);
-      } finally {
-        currentActorId = null;
-      }
-    });
+  const snapshot = db.transaction().setAccessMode('read only');
+  const inNextCommit = groupCommits(db);
+
+  const actingAs = (actorId, work) => async (transaction) => {
+    currentActorId = actorId;
+    try {
+      return await work(transaction);
+    } finally {
+      currentActorId = null;
+    }
+  };
 
   return {
     db,
     location: file,
-    read: runIn(db.transaction().setAccessMode('read only')),
-    write: runIn(db.transaction()),
+    read: (actorId, work) => snapshot.execute(actingAs(actorId, work)),
+    write: (actorId, work) => inNextCommit(actingAs(actorId, work)),
     isUnavailable: (error) => UNAVAILABLE_CODES.test(error.code),
     ddl: {
       key: 'text',
@@ -85,6 +98,7 @@ export function sqliteEngine(file, { create }) {
       functions: [],
       writableView,
       afterEachRow,
+      assumeStatistics,
     },
   };
 }

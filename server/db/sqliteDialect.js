@@ -1,41 +1,52 @@
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
-import { LruMap } from 'toad-cache';
+import { LRUCache } from 'lru-cache';
 
-const CACHED_STATEMENTS = 300;
+// A prepared statement takes memory in proportion to its text.
+const CACHED_CHARACTERS = 100_000;
 
 const toBindings = (parameters) =>
   parameters.map((value) => (typeof value === 'boolean' ? Number(value) : value));
 
-/** SQLite stores booleans as 0 and 1. This statement takes and gives real ones. */
+/**
+ * Gives a function that makes a row of an array of values. better-sqlite3's own rows are slow to
+ * read and copy, and hold booleans as 0 and 1.
+ */
+function rowMaker(columns) {
+  const blank = Object.fromEntries(columns.map(({ name }) => [name, null]));
+  return (values) => {
+    const row = { ...blank };
+    columns.forEach(({ name, type }, index) => {
+      const value = values[index];
+      if (value !== null) row[name] = type === 'boolean' ? value === 1 : value;
+    });
+    return row;
+  };
+}
+
+/** A statement that takes and gives real booleans. */
 function withBooleans(statement) {
-  const columns = statement.reader ? statement.columns() : [];
-  const flags = columns.filter(({ type }) => type === 'boolean');
+  const toRow = statement.reader && rowMaker(statement.raw().columns());
   return {
     reader: statement.reader,
     run: (parameters) => statement.run(toBindings(parameters)),
-    all(parameters) {
-      const rows = statement.all(toBindings(parameters));
-      for (const { name } of flags) {
-        for (const row of rows) row[name] = row[name] === null ? null : row[name] === 1;
-      }
-      return rows;
-    },
+    all: (parameters) => statement.all(toBindings(parameters)).map(toRow),
   };
 }
 
 /** Preparing a statement over the scoped views costs more than running it. */
 function withStatementCache(connection) {
-  const statements = new LruMap(CACHED_STATEMENTS);
+  const statements = new LRUCache({
+    maxSize: CACHED_CHARACTERS,
+    sizeCalculation: (statement, text) => text.length,
+    memoMethod: (text) => withBooleans(connection.prepare(text)),
+  });
   return {
-    prepare(text) {
-      let statement = statements.get(text);
-      if (!statement) {
-        statement = withBooleans(connection.prepare(text));
-        statements.set(text, statement);
-      }
-      return statement;
-    },
+    prepare: (text) => statements.memo(text),
     close: () => connection.close(),
+    // Tells Kysely when SQLite has rolled back by itself, as it does on a full disk.
+    get inTransaction() {
+      return connection.inTransaction;
+    },
   };
 }
 

@@ -39,3 +39,13 @@ export function compileSerializer({ schema }) {
   if (!compiled.has(schema)) compiled.set(schema, compile(schema));
   return compiled.get(schema);
 }
+
+const COMMA = Buffer.from(',');
+
+/** The JSON of a page whose items are already JSON, all as bytes. */
+export const pageOfJson = ({ items, nextCursor }) =>
+  Buffer.concat([
+    Buffer.from('{"items":['),
+    ...items.flatMap((item) => [COMMA, item]).slice(1),
+    Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`),
+  ]);

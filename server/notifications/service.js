@@ -1,12 +1,13 @@
+import { sql } from 'kysely';
 import * as z from 'zod';
-import { onePage, sortKey, toPage } from '../db/paging.js';
+import { onePage, toPage } from '../db/paging.js';
 
-const OLDEST_FIRST = [sortKey('id', z.int())];
+const OLDEST_FIRST = { id: z.int() };
 
 export async function listNotifications({ db }, { after, ...page }) {
   const own = db.selectFrom('notifications');
   const rows = await onePage(own.selectAll().where('id', '>', after), OLDEST_FIRST, page).execute();
-  const latest = await own.select('id').orderBy('id', 'desc').limit(1).executeTakeFirst();
+  const latest = await own.select('id').orderBy('id', 'desc').limit(sql.lit(1)).executeTakeFirst();
   return { ...toPage(rows, OLDEST_FIRST, page), latestId: latest?.id ?? 0 };
 }
 

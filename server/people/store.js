@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 import { id, verbatim } from '../../rules/schemas/fields.js';
 import { foldText } from '../../rules/text.js';
 import { allOf, contains } from '../db/conditions.js';
-import { onePage, sortKey, toPage } from '../db/paging.js';
+import { onePage, toPage } from '../db/paging.js';
 import { forbidden, notFound } from '../errors.js';
 import { newId } from '../records.js';
 
-const BY_NAME = [sortKey('foldedName', verbatim({ max: Infinity })), sortKey('id', id())];
+const BY_NAME = { foldedName: verbatim({ max: Infinity }), id: id() };
 
 /** The name of the person whose id is in `column`, in or out of the actor's scope. */
 export const nameOf = (column) =>

@@ -1,11 +1,9 @@
 import { sql } from 'kysely';
-import { OPEN_STATUSES, PRIORITIES, STATUSES } from '../../rules/tasks.js';
+import { OPEN_STATUSES, STATUSES } from '../../rules/tasks.js';
 import { allOf, contains, isOneOf } from '../db/conditions.js';
-import { priorityRank } from './store.js';
+import { END_OF_TIME, priorityRank } from './store.js';
 
-export const isPastDue = (now) => sql`"dueAt" < ${now}`;
-
-/** The `tasks` view already guards this. Saying it again lets the planner pick the role's index. */
+/** The views already guard this. Saying it again lets the planner pick the role's index. */
 function inScopeOf({ id, role }) {
   if (role === 'admin') return undefined;
   const assigned = sql`"assigneeId" = ${id}`;
@@ -13,46 +11,44 @@ function inScopeOf({ id, role }) {
 }
 
 /** The tasks that the actor reviews, which are those that their Dashboard counts. */
-export const inTeamOf = ({ id, role }) =>
-  role === 'admin' ? sql`true` : sql`("managerId" = ${id} and "assigneeId" <> ${id})`;
+const inTeamOf = ({ id, role }) =>
+  role !== 'admin' && sql`"managerId" = ${id} and "assigneeId" <> ${id}`;
 
-function possibleStatuses({ status = STATUSES, overdue, assigneeInactive, completedFrom }) {
-  return status
-    .filter((value) => !(overdue || assigneeInactive) || OPEN_STATUSES.includes(value))
+/** Both ends are always given, because the planner takes a range with one end to be wide. */
+const isWithin = (column, from, to) =>
+  (from ?? to) !== undefined &&
+  sql`${sql.ref(column)} between ${from ?? 0} and ${to ?? END_OF_TIME}`;
+
+// A task passes the filters when its status, its people and its details do. Lists and counts are
+// built from the same three parts, so they always agree.
+
+export const possibleStatuses = ({ status = STATUSES, overdue, assigneeInactive, completedFrom }) =>
+  (overdue || assigneeInactive ? OPEN_STATUSES : STATUSES)
+    .filter((value) => status.includes(value))
     .filter((value) => completedFrom === undefined || value === 'done');
-}
 
-const compare = (column, operator, value) =>
-  value !== undefined && sql`${sql.ref(column)} ${sql.raw(operator)} ${value}`;
+export const peopleConditions = ({ actor }, { team, assigneeId, managerId, assigneeInactive }) => [
+  team ? inTeamOf(actor) : inScopeOf(actor),
+  assigneeId && sql`"assigneeId" = ${assigneeId}`,
+  managerId && sql`"managerId" = ${managerId}`,
+  assigneeInactive && sql`"assigneeId" in (select id from directory where not active)`,
+];
 
-/**
- * The indexes reach due order only through status and priority, so both are listed even when any
- * will do. The priority sort is the indexes' own order, and its cursor seeks best with no list.
- */
-function hasPriority({ priority, sort }) {
-  if (!priority && sort === 'priority') return undefined;
-  return isOneOf('priorityRank', (priority ?? PRIORITIES).map(priorityRank));
-}
+export const detailConditions = ({ now }, filters) => [
+  filters.priority && isOneOf('priorityRank', filters.priority.map(priorityRank)),
+  filters.overdue && sql`"dueAt" < ${now}`,
+  isWithin('dueAt', filters.dueFrom, filters.dueTo),
+  // Completing a task updates it, so one index serves both times.
+  isWithin('updatedAt', filters.updatedFrom ?? filters.completedFrom),
+  isWithin('completedAt', filters.completedFrom),
+  filters.q && contains('foldedTitle', filters.q),
+];
 
-function matching({ actor, now }, filters) {
-  const statuses = possibleStatuses(filters);
-  if (statuses.length === 0) return sql`false`;
-  return allOf(
-    filters.team ? inTeamOf(actor) : inScopeOf(actor),
-    isOneOf('status', statuses),
-    hasPriority(filters),
-    compare('assigneeId', '=', filters.assigneeId),
-    compare('managerId', '=', filters.managerId),
-    compare('dueAt', '>=', filters.dueFrom),
-    compare('dueAt', '<=', filters.dueTo),
-    compare('updatedAt', '>=', filters.updatedFrom),
-    compare('completedAt', '>=', filters.completedFrom),
-    filters.overdue && isPastDue(now),
-    filters.assigneeInactive && sql`"assigneeId" in (select id from directory where not active)`,
-    filters.q && contains('foldedTitle', filters.q)
-  );
-}
+export const passesApartFromStatus = (context, filters) =>
+  allOf(...peopleConditions(context, filters), ...detailConditions(context, filters));
 
-/** The tasks that pass `filters`. Lists and counts share this, so they always agree. */
 export const tasksMatching = (context, filters) =>
-  context.db.selectFrom('tasks').where(matching(context, filters));
+  context.db
+    .selectFrom('tasks')
+    .where(isOneOf('status', possibleStatuses(filters)))
+    .where(passesApartFromStatus(context, filters));

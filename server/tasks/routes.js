@@ -1,8 +1,11 @@
 import * as z from 'zod';
 import { newEvent, newTask, taskPatch } from '../../rules/schemas/task.js';
 import { answers, idParams, noContent, pageOf } from '../http/schemas.js';
+import { pageOfJson } from '../http/serializer.js';
+import { countTasks } from './counts.js';
 import { listReopenReasons } from './events.js';
-import { countTasks, listTasks } from './lists.js';
+import { createTaskJsonCache } from './jsonCache.js';
+import { listTasks } from './lists.js';
 import {
   conflict,
   task,
@@ -16,13 +19,18 @@ import {
 import { addEvent, createTask, editTask, readTask, removeTask } from './service.js';
 
 export async function taskRoutes(app) {
+  const jsonCache = createTaskJsonCache();
+
   app.get('/tasks', {
     schema: {
       summary: 'List the tasks in your scope',
       querystring: taskListQuery,
       response: answers({ 200: pageOf(task) }),
     },
-    handler: (request) => request.read(listTasks, request.query),
+    async handler(request, reply) {
+      const page = await request.read(listTasks, request.query, jsonCache);
+      return reply.type('application/json; charset=utf-8').send(pageOfJson(page));
+    },
   });
 
   app.get('/tasks/counts', {

@@ -56,6 +56,7 @@ export async function createTask(context, { requestId, ...fields }) {
     createdBy: actor.id,
     createdAt: now,
     updatedAt: now,
+    submittedAt: null,
   };
   await insertTask(db, task);
   await appendEvents(context, [{ type: 'created' }], { taskId: task.id, at: now, requestId });

@@ -3,6 +3,8 @@ import { foldText } from '../../rules/text.js';
 import { isOneOf } from '../db/conditions.js';
 import { forbidden, notFound } from '../errors.js';
 
+export const END_OF_TIME = Number.MAX_SAFE_INTEGER;
+
 export const priorityRank = (priority) => PRIORITIES.indexOf(priority);
 
 /** Adds the columns that lists search and sort by. */
@@ -10,9 +12,10 @@ export const toColumns = (fields) => ({
   ...fields,
   ...(fields.title && { foldedTitle: foldText(fields.title) }),
   ...(fields.priority && { priorityRank: priorityRank(fields.priority) }),
+  ...('submittedAt' in fields && { submissionRank: fields.submittedAt ?? END_OF_TIME }),
 });
 
-export const selectTasks = (db) =>
+const selectTasks = (db) =>
   db
     .selectFrom('tasks')
     .innerJoin('directory as assignee', 'assignee.id', 'tasks.assigneeId')
@@ -23,6 +26,9 @@ export const selectTasks = (db) =>
       'assignee.active as assigneeActive',
       'creator.name as creatorName',
     ]);
+
+export const findTasks = async (db, ids) =>
+  ids.length > 0 ? selectTasks(db).where('tasks.id', 'in', ids).execute() : [];
 
 /** A task in the actor's scope. Throws 403 for someone else's, and 404 for one that is gone. */
 export async function requireTask(db, id) {

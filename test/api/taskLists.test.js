@@ -127,7 +127,11 @@ test('pages neither skip nor repeat a task when rows tie, arrive or go', async (
 
 test('200 old closed tasks hide none of 60 open ones', async (t) => {
   const { server, employee, assign, clock } = await openCompany(t);
-  const assignMany = (length) => Promise.all(Array.from({ length }, () => assign()));
+  async function assignMany(count) {
+    const tasks = [];
+    while (tasks.length < count) tasks.push(await assign());
+    return tasks;
+  }
   await assignMany(200);
   await server.database.write(employee.id, (db) =>
     db.updateTable('tasks').set({ status: 'done', completedAt: clock.now() }).execute()

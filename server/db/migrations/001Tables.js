@@ -1,3 +1,4 @@
+import { taskIndexes } from './001TaskIndexes.js';
 import { runStatements } from './runStatements.js';
 
 // Times are epoch milliseconds. Columns carry the API's field names, so rows need no mapping.
@@ -78,6 +79,7 @@ const tasks = ({ key, serialPrimaryKey }) => [
     "createdAt" bigint not null,
     "updatedAt" bigint not null,
     "submittedAt" bigint,
+    "submissionRank" bigint not null,
     "completedAt" bigint,
     "reminderSent" boolean not null,
     title text not null,
@@ -86,24 +88,6 @@ const tasks = ({ key, serialPrimaryKey }) => [
     instructions text not null,
     check ((status = 'done') = ("completedAt" is not null))
   )`,
-  // One index for each way that a list is scoped. In each, a status and a priority select a run
-  // that is in due order. The columns after the id let filters and counts stay off the table.
-  `create index tasks_by_status on all_tasks (
-    status, "priorityRank", "dueAt", id,
-    "foldedTitle", "submittedAt", "updatedAt", "assigneeId", "managerId"
-  )`,
-  `create index tasks_by_manager on all_tasks (
-    "managerId", status, "priorityRank", "dueAt", id,
-    "assigneeId", "updatedAt", "submittedAt", "completedAt"
-  )`,
-  `create index tasks_by_assignee on all_tasks (
-    "assigneeId", status, "priorityRank", "dueAt", id,
-    "managerId", "updatedAt", "submittedAt", "completedAt"
-  )`,
-  `create index tasks_by_completion
-    on all_tasks (status, "completedAt", "priorityRank", "managerId", "assigneeId")
-    where "completedAt" is not null`,
-  `create index tasks_to_remind on all_tasks (status, "dueAt") where not "reminderSent"`,
   `create table all_task_events (
     id ${serialPrimaryKey},
     "taskId" ${key} not null references all_tasks (id) on delete cascade,
@@ -147,4 +131,7 @@ const notifications = ({ key, serialPrimaryKey }) => [
 ];
 
 export const createTables = (db, ddl) =>
-  runStatements(db, [...people(ddl), ...signIn(ddl), ...tasks(ddl), ...notifications(ddl)]);
+  runStatements(
+    db,
+    [people, signIn, tasks, taskIndexes, notifications].flatMap((part) => part(ddl))
+  );

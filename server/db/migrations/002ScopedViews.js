@@ -66,12 +66,32 @@ const READ_ONLY_VIEWS = [
     from all_task_events event join actor on actor.id = event."actorId"`,
 ];
 
-export async function createScopedViews(db, { functions, writableView }) {
+// Grows whenever something changes that a task shows of the people in it.
+const directoryVersion = ({ afterEachRow }) => [
+  `create table all_directory_version (version bigint not null)`,
+  `insert into all_directory_version values (0)`,
+  ...afterEachRow({
+    name: 'directory_changed',
+    table: 'all_users',
+    operation: 'update',
+    when: `(old.name, old.active) <> (new.name, new.active)`,
+    statements: [`update all_directory_version set version = version + 1`],
+  }),
+  `create view directory_version as select version from all_directory_version, actor`,
+];
+
+export async function createScopedViews(db, ddl) {
   const tables = await db.introspection.getTables();
   const columnsOf = (table) =>
     tables.find(({ name }) => name === table).columns.map(({ name }) => name);
   const writableViews = WRITABLE_VIEWS.flatMap((view) =>
-    writableView({ primaryKey: ['id'], columns: columnsOf(view.table), ...view })
+    ddl.writableView({ primaryKey: ['id'], columns: columnsOf(view.table), ...view })
   );
-  await runStatements(db, [...functions, ACTOR, ...writableViews, ...READ_ONLY_VIEWS]);
+  await runStatements(db, [
+    ...ddl.functions,
+    ACTOR,
+    ...writableViews,
+    ...READ_ONLY_VIEWS,
+    ...directoryVersion(ddl),
+  ]);
 }

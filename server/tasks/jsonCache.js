@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { compileSerializer } from '../http/serializer.js';
+import { task as taskSchema } from './schemas.js';
+import { findTasks } from './store.js';
+
+// About 10,000 ordinary tasks.
+const MOST_BYTES = 8_000_000;
+
+const DIRECTORY_VERSION = sql`select version from directory_version`;
+
+/** Differs after any change to a task's JSON. A reminder and a new name leave `updatedAt` alone. */
+const versionOf = (task, directory) =>
+  `${task.updatedAt} ${task.reminderSent} ${directory.version}`;
+
+/**
+ * Lists are polled, and nearly every task in one is as it was the last time, so the JSON of each is
+ * kept. The cache is never told of a write: the database says on each request which tasks the actor
+ * gets and at which versions, so it is right whatever other processes do.
+ */
+export function createTaskJsonCache() {
+  const entries = new LRUCache({ maxSize: MOST_BYTES, sizeCalculation: ({ json }) => json.length });
+  const stringify = compileSerializer({ schema: taskSchema });
+  // Unlike a small Buffer, its result does not keep a whole shared pool alive.
+  const utf8 = new TextEncoder();
+
+  /** The JSON, as bytes, of each `{ id, updatedAt, reminderSent }` found in this transaction. */
+  async function read(db, found) {
+    const [directory] = (await DIRECTORY_VERSION.execute(db)).rows;
+    const jsonById = new Map();
+    const missing = [];
+
+    for (const task of found) {
+      const entry = entries.get(task.id);
+      if (entry?.version === versionOf(task, directory)) jsonById.set(task.id, entry.json);
+      else missing.push(task.id);
+    }
+    for (const task of await findTasks(db, missing)) {
+      const json = utf8.encode(stringify(task));
+      entries.set(task.id, { version: versionOf(task, directory), json });
+      jsonById.set(task.id, json);
+    }
+    return found.map(({ id }) => jsonById.get(id));
+  }
+
+  return { read };
+}
