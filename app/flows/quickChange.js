@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 import { BatchProgressSheet, BatchResultSheet } from '../components/tasks/BatchSheets';
-import { ask, closeDialog } from '../store/dialogs';
+import { ask } from '../store/dialogs';
 import { changeFields } from '../store/fieldEdits';
 import { useNetwork } from '../store/network';
 import { showFailure, showProblem } from '../store/notices';
@@ -23,7 +23,8 @@ async function runOne(step) {
     await send(step);
     return [];
   } catch (error) {
-    showFailure(error, () => runOne({ ...step, task: shownTask(step.task.id) ?? step.task }));
+    const retry = () => runOne({ ...step, task: shownTask(step.task.id) ?? step.task });
+    showFailure(error, retry, step.task.title);
     return [step.task.id];
   }
 }
@@ -46,7 +47,6 @@ async function runMany(steps) {
     progress.setState(index + 1);
   }
   if (failures.length > 0) await ask(BatchResultSheet, { total, failures });
-  else closeDialog(BatchProgressSheet);
   return failures.map(({ task }) => task.id);
 }
 
@@ -65,7 +65,7 @@ function offerToReverse(steps, message) {
  */
 export async function quickChange(ids, field) {
   if (!useNetwork.getState().online) {
-    showProblem("You're offline", 'Changing a task needs a connection.');
+    showProblem({ message: "You're offline", detail: 'Changing a task needs a connection.' });
     return null;
   }
   const tasks = shownTasks(ids);

@@ -32,8 +32,8 @@ const valuesOf = (person = {}) => ({
   moveReportsTo: null,
 });
 
-function announce(saved) {
-  if (saved.invitationError) ask(InvitationSheet, { person: saved });
+async function announce(saved) {
+  if (saved.invitationError) await ask(InvitationSheet, { person: saved });
   else if (saved.invitationSent) showSuccess('Invitation sent', `It went to ${saved.email}.`);
   else showSuccess('Saved');
 }
@@ -59,7 +59,8 @@ export function usePersonEditor(person, people) {
     const fields = fieldsFor(values);
     const shown = Object.entries(values).filter(([name]) => fields.has(name));
     const changes = changesFrom(person ?? {}, Object.fromEntries(shown));
-    if (changes) announce(await (person ? changePerson(person.id, changes) : addPerson(changes)));
+    if (changes)
+      await announce(await (person ? changePerson(person.id, changes) : addPerson(changes)));
     navigation.dispatch(afterSaving(CommonActions.goBack()));
   }
 

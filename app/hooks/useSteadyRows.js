@@ -2,21 +2,21 @@ import { useEffect, useState } from 'react';
 import { useDialogs } from '../store/dialogs';
 
 const REST_MS = 1500;
+// The end of a touch is lost if its row is replaced meanwhile.
+const LONGEST_TOUCH_MS = 20_000;
 
 function createTouchTracker() {
-  let isDown = false;
+  let heldUntil = 0;
   let restsAt = 0;
   const stir = () => (restsAt = Date.now() + REST_MS);
-  const setDown = (down) => () => {
-    isDown = down;
-    stir();
-  };
+  const lift = () => (heldUntil = stir());
   return {
-    isBusy: () => isDown || Date.now() < restsAt || Boolean(useDialogs.getState().dialog),
+    isBusy: () =>
+      Date.now() < Math.max(heldUntil, restsAt) || Boolean(useDialogs.getState().dialog),
     handlers: {
-      onTouchStart: setDown(true),
-      onTouchEnd: setDown(false),
-      onTouchCancel: setDown(false),
+      onTouchStart: () => (heldUntil = Date.now() + LONGEST_TOUCH_MS),
+      onTouchEnd: lift,
+      onTouchCancel: lift,
       onPointerDown: stir,
       onPointerMove: stir,
       onScroll: stir,

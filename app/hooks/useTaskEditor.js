@@ -40,7 +40,7 @@ export function useTaskEditor({ existing, copied }) {
   // The version that the changes are made against. Polls do not move it; a conflict does.
   const [base, setBase] = useState(draft?.base ?? existing);
   const [conflict, setConflict] = useState(null);
-  const [requestId] = useState(() => draft?.requestId ?? newRequestId());
+  const [requestId] = useState(newRequestId);
 
   const [blank] = useState(() => newFields(copied));
   const untouched = base ? fieldsOf(base) : blank;
@@ -72,7 +72,7 @@ export function useTaskEditor({ existing, copied }) {
       if (changes) await changeFields(base, changes, {});
     } catch (error) {
       if (error.code !== 'conflict') throw error;
-      if (changesFrom(error.task, changes)) return showConflict(error, changes);
+      return showConflict(error, changes);
     }
     navigation.dispatch(afterSaving(CommonActions.goBack()));
   }
@@ -94,9 +94,9 @@ export function useTaskEditor({ existing, copied }) {
 
   // Leaving the editor clears the draft, so one is left only if the app was closed meanwhile.
   useEffect(() => {
-    saveDraft(draftId, 'editor', isDirty && { base, values, requestId });
+    saveDraft(draftId, 'editor', isDirty && { base, values });
     return () => saveDraft(draftId, 'editor', null);
-  }, [draftId, isDirty, base, values, requestId]);
+  }, [draftId, isDirty, base, values]);
 
   return { form, base, conflict, wasRestored: Boolean(draft) };
 }

@@ -8,6 +8,7 @@ import { PersonEditorScreen } from '../screens/PersonEditorScreen';
 import { ReviewScreen } from '../screens/ReviewScreen';
 import { TaskEditorScreen } from '../screens/TaskEditorScreen';
 import { TaskScreen } from '../screens/TaskScreen';
+import { closeDialog } from '../store/dialogs';
 import { refreshProfile, useMe } from '../store/profile';
 import { useColors } from '../theme';
 import { navigator } from './destinations';
@@ -43,7 +44,8 @@ export function SignedIn() {
       ref={navigator}
       linking={linking}
       theme={theme}
-      documentTitle={documentTitle}>
+      documentTitle={documentTitle}
+      onStateChange={closeDialog}>
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Task" component={TaskScreen} getId={byId} />

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { memo, useDeferredValue } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isLeader } from '../../rules/people.js';
 import { Icon } from '../components/ui/Icon';
@@ -22,18 +23,16 @@ const tab = (title, icon) => ({
   ),
 });
 
-export function Tabs() {
+const TabScreens = memo(function TabScreens({ leads, toReview }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const leads = isLeader(useMe());
-  const toReview = useReviewCount(leads);
-  usePushMessages();
 
   const look = {
     headerShown: false,
     tabBarHideOnKeyboard: true,
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.muted,
+    tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: TYPE.chip,
     tabBarStyle: { height: 62 + insets.bottom, paddingTop: 4 },
     tabBarBadgeStyle: {
@@ -73,4 +72,12 @@ export function Tabs() {
       <Tab.Screen name="Profile" component={ProfileScreen} options={tab('Profile', 'user')} />
     </Tab.Navigator>
   );
+});
+
+export function Tabs() {
+  const leads = isLeader(useMe());
+  // The badge can wait until a tap on Approve has shown its result.
+  const toReview = useDeferredValue(useReviewCount(leads));
+  usePushMessages();
+  return <TabScreens leads={leads} toReview={toReview} />;
 }

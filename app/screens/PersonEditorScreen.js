@@ -1,6 +1,6 @@
 import { MESSAGES } from '../../rules/messages.js';
 import { isInvited, isLeader } from '../../rules/people.js';
-import { Invitation } from '../components/people/Invitation';
+import { Invitation, SignInHelp } from '../components/people/Invitation';
 import { PersonFields } from '../components/people/PersonFields';
 import { SaveFooter } from '../components/ui/FormParts';
 import { PendingScreen } from '../components/ui/PendingScreen';
@@ -23,6 +23,7 @@ function Editor({ title, person, people = [] }) {
       <ScreenScroll>
         {person?.active && isInvited(person) && <Invitation person={person} />}
         <PersonFields form={form} fields={fields} person={person} reportCount={reportCount} />
+        {person?.active && !isInvited(person) && <SignInHelp person={person} />}
       </ScreenScroll>
     </Screen>
   );

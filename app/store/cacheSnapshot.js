@@ -1,6 +1,7 @@
 // Android holds 2 MB in one value and 6 MB in all, and a character takes up to 3 bytes. Staying
 // under this leaves room for the outbox, which matters more.
 const BUDGET_CHARACTERS = 600_000;
+const LARGEST_ENTRY = BUDGET_CHARACTERS / 3;
 const MOST_QUERIES = 100;
 
 const taskIdsOf = ({ pages }) => pages.flatMap((page) => page.taskIds ?? []);
@@ -19,7 +20,9 @@ export function snapshotOf({ tasks, logs, queries }) {
 
   function keep(shelf, key, value) {
     if (!value || snapshot[shelf][key] || room < 0) return;
-    room -= JSON.stringify([key, value]).length;
+    const size = JSON.stringify([key, value]).length;
+    if (size > LARGEST_ENTRY) return;
+    room -= size;
     if (room >= 0) snapshot[shelf][key] = value;
   }
 

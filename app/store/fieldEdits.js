@@ -26,9 +26,13 @@ export async function changeFields(task, changes, shownAs = changes) {
   const patch = { taskId: task.id, shownAs };
   useFieldEdits.setState(({ patches }) => ({ patches: [...patches, patch] }));
   try {
-    return await afterQueuedEdits(task, (updatedAt) =>
+    await afterQueuedEdits(task, (updatedAt) =>
       patchTask(task.id, { ...changes, updatedAt, requestId: newRequestId() })
     );
+  } catch (error) {
+    // After a lost answer, a second try conflicts with the first.
+    const isAlreadySo = Object.keys(changes).every((name) => error.task?.[name] === changes[name]);
+    if (!isAlreadySo) throw error;
   } finally {
     useFieldEdits.setState(({ patches }) => ({ patches: patches.filter((one) => one !== patch) }));
   }

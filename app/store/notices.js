@@ -1,23 +1,23 @@
 import Toast from 'react-native-toast-message';
 import { explainRefusal } from '../format/refusals';
 
-export const showSuccess = (title, detail) =>
-  Toast.show({ type: 'success', text1: title, text2: detail, visibilityTime: 3000 });
+export const showSuccess = (message, detail) =>
+  Toast.show({ type: 'success', text1: message, text2: detail, visibilityTime: 3000 });
 
-export const showProblem = (title, detail, onRetry) =>
+/** `subject` names the task, which may not be the one on screen. */
+export const showProblem = ({ message, detail, subject, onRetry }) =>
   Toast.show({
     type: 'error',
-    text1: title,
+    text1: message,
     text2: detail,
     visibilityTime: 8000,
-    props: { onRetry },
+    props: { subject, onRetry },
   });
 
 /** Says why a call failed, with Retry where trying again could help. */
-export function showFailure(error, onRetry) {
+export function showFailure(error, retry, subject) {
   if (error.code === 'signed_out') return;
-  const { message, detail } = explainRefusal(error);
-  showProblem(message, detail, error.isWorthRetrying ? onRetry : undefined);
+  showProblem({ ...explainRefusal(error), subject, onRetry: error.isWorthRetrying && retry });
 }
 
 export const hideNotice = () => Toast.hide();

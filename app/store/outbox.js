@@ -27,7 +27,10 @@ const excluding = (edits, others) => edits.filter(({ id }) => !others.some((one)
 function persist(operation, edits) {
   const { account } = useOutbox.getState();
   Promise.all(edits.map((edit) => operation(account, edit))).catch(() =>
-    showProblem('This device is out of space', 'Keep Doneby open until your changes are sent.')
+    showProblem({
+      message: 'This device is out of space',
+      detail: 'Keep Doneby open until your changes are sent.',
+    })
   );
 }
 

@@ -36,7 +36,7 @@ function refuse(edit, error) {
   for (const { taskId, action, event } of markRefused(edit, refusal)) {
     restoreDraft(taskId, action, event.text);
   }
-  showProblem(refusal.message, refusal.detail);
+  showProblem({ ...refusal, subject: edit.taskTitle });
 }
 
 async function send(edit) {

@@ -18,8 +18,6 @@ const statusEdit = (action, text) => ({
   event: { type: 'status', toValue: MOVES[action].to, text: text || undefined },
 });
 
-export const moveTask = (task, move, note) => queue(task, statusEdit(move, note));
-
 export const setProgress = (task, progress) =>
   queue(task, { action: 'progress', event: { type: 'progress', toValue: String(progress) } });
 
@@ -27,7 +25,7 @@ export const addComment = (task, text) =>
   queue(task, { action: 'comment', event: { type: 'comment', text } });
 
 /** Shows as approved at once, but waits in the outbox for as long as Undo is on offer. */
-export function approveTask(task) {
+function approveTask(task) {
   const edit = queue(task, { ...statusEdit('approve'), held: true });
   offerUndo({
     id: edit.id,
@@ -38,6 +36,9 @@ export function approveTask(task) {
   });
   return edit;
 }
+
+export const moveTask = (task, move, note) =>
+  move === 'approve' ? approveTask(task) : queue(task, statusEdit(move, note));
 
 /** Those of a task's refused edits that `me` could make again, one after another, on `task`. */
 export function stillAllowed(me, task, refusedEdits) {

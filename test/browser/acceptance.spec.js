@@ -198,5 +198,9 @@ test.describe('with no mail set up', () => {
     await ada.comeBack();
     await ada.tap('Approve');
     await expect(eli.topCard.text('Done')).toBeVisible({ timeout: 35_000 });
+
+    await ada.visit('people');
+    await ada.tap(/^Eli Navarro.*Active/);
+    await expect(ada.text('npx doneby code eli@example.com')).toBeVisible();
   });
 });

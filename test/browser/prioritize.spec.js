@@ -2,6 +2,7 @@ import { ok } from '../support/client.js';
 import { createClock } from '../support/clock.js';
 import { patchPerson, patchTask } from '../support/company.js';
 import { expect, test } from './support/fixtures.js';
+import { loseNextAnswer } from './support/network.js';
 import { expectLogged, expectSaved } from './support/saved.js';
 
 const MONDAY_AFTERNOON = { time: '2027-03-01T15:00:00Z' };
@@ -69,6 +70,22 @@ test('a refused change rolls back with the reason', async ({ signedIn, company }
   await expect(maya.alert('Tess Brandt is disabled')).toBeVisible();
   await expect(maya.button('Assignee: Eli Navarro')).toBeVisible();
   expect(await maya.button('Undo').count()).toBe(0);
+});
+
+test('Retry after a lost answer is no conflict', async ({ signedIn, company }) => {
+  const task = await company.assign();
+  const maya = await signedIn(company.manager, 'tasks', MONDAY_AFTERNOON);
+  await maya.row(task.title).tap(/^Priority/);
+  await maya.page.route(/\/tasks\?/, (route) => route.abort());
+  await loseNextAnswer(maya, `**/tasks/${task.id}`);
+  await maya.sheet.tap('High');
+  const answered = maya.page.waitForResponse(`**/tasks/${task.id}`);
+  await maya.tap('Retry');
+  await (await answered).finished();
+
+  await expect(maya.button('Priority: High')).toBeVisible();
+  await expectLogged(company.manager, task).toEqual(['high']);
+  expect(await maya.role('alert').count()).toBe(0);
 });
 
 test('picking another day keeps the time of day', async ({ signedIn, company }) => {

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { canMove } from '../../../rules/transitions.js';
 import { useSettled } from '../../hooks/useSettled';
 import { useMe } from '../../store/profile';
-import { approveTask, moveTask } from '../../store/taskActions';
+import { moveTask } from '../../store/taskActions';
 import { GAP } from '../../theme';
 import { moveWithNote } from '../pickers/NoteSheet';
 import { Button } from '../ui/Button';
@@ -11,12 +11,12 @@ import { Footer } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
 const STEPS = [
-  { move: 'block', title: "I'm blocked", kind: 'outline', make: moveWithNote },
-  { move: 'reopen', title: 'Reopen', kind: 'outline', icon: 'rotate-ccw', make: moveWithNote },
-  { move: 'start', title: 'Start', icon: 'play', make: moveTask },
-  { move: 'resume', title: 'Resume', icon: 'play', make: moveTask },
-  { move: 'submit', title: 'Submit', icon: 'send', make: moveWithNote },
-  { move: 'approve', title: 'Approve', icon: 'check', make: approveTask },
+  { move: 'block', title: "I'm blocked", kind: 'outline', hasNote: true },
+  { move: 'reopen', title: 'Reopen', kind: 'outline', icon: 'rotate-ccw', hasNote: true },
+  { move: 'start', title: 'Start', icon: 'play' },
+  { move: 'resume', title: 'Resume', icon: 'play' },
+  { move: 'submit', title: 'Submit', icon: 'send', hasNote: true },
+  { move: 'approve', title: 'Approve', icon: 'check' },
 ];
 
 /** The moves that are this person's to make, pinned below a task. `onMade` gets the queued edit. */
@@ -28,8 +28,8 @@ export function NextStep({ task, onMade }) {
     `${task.id}/${task.status === 'submitted' ? task.updatedAt : task.status}`
   );
 
-  async function take(move, make) {
-    const edit = await make(task, move);
+  async function take(move, hasNote) {
+    const edit = hasNote ? await moveWithNote(task, move) : moveTask(task, move);
     if (edit) onMade?.(edit);
   }
 
@@ -42,12 +42,12 @@ export function NextStep({ task, onMade }) {
         </Text>
       ) : (
         <Row wrap gap={GAP}>
-          {steps.map(({ move, make, ...button }) => (
+          {steps.map(({ move, hasNote, ...button }) => (
             <Button
               key={move}
               {...button}
               resting={!isSettled}
-              onPress={() => take(move, make)}
+              onPress={() => take(move, hasNote)}
               style={button.kind ? styles.aside : styles.main}
             />
           ))}

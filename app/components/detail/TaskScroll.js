@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { ScreenScroll } from '../ui/Screen';
 import { PullToRefresh } from '../ui/States';
 import { ActivityLog } from './ActivityLog';
@@ -8,6 +8,14 @@ import { CommentBox } from './CommentBox';
 export function TaskScroll({ task, log, query, children }) {
   const scroll = useRef(null);
   const isTyping = useRef(false);
+
+  // The top of a task shows first, and what is below it a moment later.
+  const isRestShown = useDeferredValue(task.id, null) === task.id;
+
+  useEffect(() => {
+    scroll.current.scrollTo({ y: 0, animated: false });
+    isTyping.current = false;
+  }, [task.id]);
 
   const showCommentBox = () => isTyping.current && scroll.current.scrollToEnd({ animated: false });
 
@@ -23,8 +31,12 @@ export function TaskScroll({ task, log, query, children }) {
       onContentSizeChange={showCommentBox}
       refreshControl={<PullToRefresh query={query} />}>
       {children}
-      <ActivityLog log={log} query={query} />
-      <CommentBox task={task} onFocus={() => setTyping(true)} onBlur={() => setTyping(false)} />
+      {isRestShown && (
+        <>
+          <ActivityLog log={log} query={query} />
+          <CommentBox task={task} onFocus={() => setTyping(true)} onBlur={() => setTyping(false)} />
+        </>
+      )}
     </ScreenScroll>
   );
 }

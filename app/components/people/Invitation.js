@@ -71,6 +71,17 @@ export function Invitation({ person }) {
   );
 }
 
+/** For an Admin, on a server with no mail: how to let someone back in. */
+export function SignInHelp({ person }) {
+  const hasNoMail = useServerStatus().data?.mailEnabled === false;
+  if (useMe().role !== 'admin' || !hasNoMail) return null;
+  return (
+    <Callout hue="blue" icon="key" title="Locked out?">
+      <CodeByHand person={person} />
+    </Callout>
+  );
+}
+
 export const InvitationSheet = ({ person, onAnswer }) => (
   <Sheet
     title={`${person.name} is saved`}

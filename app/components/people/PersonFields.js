@@ -43,7 +43,7 @@ export const PersonFields = ({ form, fields, person, reportCount }) => (
         label="E-mail"
         hint={
           person
-            ? 'A new address signs them out and gets a new invitation.'
+            ? 'Changing it signs this account out, and invites the new address.'
             : 'The invitation goes here.'
         }
         autoComplete="off"

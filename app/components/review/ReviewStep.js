@@ -65,7 +65,7 @@ export function ReviewStep({ submission, index, total, onDecide }) {
       );
     }
     return (
-      <TaskScroll key={task.id} task={task} log={log} query={query}>
+      <TaskScroll task={task} log={log} query={query}>
         {task.updatedAt !== submission.updatedAt && (
           <Callout
             role="alert"

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { countOf } from '../../../rules/text.js';
 import { explainRefusal } from '../../format/refusals';
@@ -8,8 +9,11 @@ import { Meter } from '../ui/Meter';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
-export function BatchProgressSheet({ progress, total }) {
+export function BatchProgressSheet({ progress, total, onAnswer }) {
   const finished = useStore(progress);
+  useEffect(() => {
+    if (finished === total) onAnswer();
+  }, [finished, total, onAnswer]);
   return (
     <Sheet title={`Updating ${countOf(total, 'task')}`} subtitle={`${finished} of ${total}`}>
       <Meter rounded label="Tasks updated" percent={(100 * finished) / total} />

@@ -2,7 +2,7 @@ import { OPEN_STATUSES } from '../../../rules/tasks.js';
 import { countOf } from '../../../rules/text.js';
 import { useScreenQuery } from '../../hooks/useScreenQuery';
 import { openTask } from '../../navigation/destinations';
-import { setFilters, showOnly } from '../../store/listFilters';
+import { setFilters, showOnly, viewOf } from '../../store/listFilters';
 import { useMe } from '../../store/profile';
 import { taskCountsQuery } from '../../store/resources';
 import { RefusedEdits } from '../sync/RefusedEdits';
@@ -56,6 +56,7 @@ function OwnTasksHint({ me }) {
 /** What scrolls with the Task list, above its first row. */
 export function ListPreamble({ filters, query, isPanelOpen, onClosePanel }) {
   const me = useMe();
+  const isPlainView = viewOf(filters) === 'open' && appliedFilters(filters).length === 0;
   return (
     <ListHeader>
       {isPanelOpen ? (
@@ -65,7 +66,7 @@ export function ListPreamble({ filters, query, isPanelOpen, onClosePanel }) {
       )}
       <StaleWarning query={query} />
       <RefusedEdits onOpen={openTask} />
-      {me.role === 'manager' && !filters.mine && <OwnTasksHint me={me} />}
+      {me.role === 'manager' && isPlainView && <OwnTasksHint me={me} />}
     </ListHeader>
   );
 }

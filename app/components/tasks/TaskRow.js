@@ -45,6 +45,7 @@ export const TaskRow = memo(function TaskRow({ id, selected, onOpen, onToggle })
       <Touchable
         role={isSelecting ? 'checkbox' : 'button'}
         checked={selected}
+        style={styles.opener}
         onPress={() => (isSelecting ? onToggle(id) : onOpen(id))}
         onLongPress={onToggle && (() => onToggle(id))}>
         <Row gap={10} style={styles.head}>
@@ -78,6 +79,7 @@ export const TaskRow = memo(function TaskRow({ id, selected, onOpen, onToggle })
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden', marginBottom: GAP },
+  opener: { justifyContent: 'flex-start' },
   head: { alignItems: 'flex-start', paddingHorizontal: 14, paddingTop: 14 },
   flags: { paddingHorizontal: 14, paddingTop: 6 },
   edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },

@@ -7,11 +7,11 @@ const CHARACTERS_PER_LINE = 40;
 
 /** Text that is cut to `lines` when it is clearly longer, with the rest one tap away. */
 export function LongText({ text, lines, variant }) {
-  const [isWhole, setWhole] = useState(false);
+  const [opened, setOpened] = useState(null);
   const likelyLines = text
     .split('\n')
     .reduce((sum, line) => sum + 1 + Math.floor(line.length / CHARACTERS_PER_LINE), 0);
-  const isCut = !isWhole && likelyLines > lines + 1;
+  const isCut = opened !== text && likelyLines > lines + 1;
   return (
     <View>
       <Text variant={variant} selectable={!isCut} numberOfLines={isCut ? lines : undefined}>
@@ -20,7 +20,7 @@ export function LongText({ text, lines, variant }) {
       {isCut && (
         <LinkButton
           title="Show all"
-          onPress={() => setWhole(true)}
+          onPress={() => setOpened(text)}
           style={{ alignSelf: 'flex-start', marginVertical: -8 }}
         />
       )}

@@ -9,7 +9,7 @@ import { Card } from './Card';
 import { Stack } from './Layout';
 import { Text } from './Text';
 
-function Notice({ hue, icon, isVisible, text1, text2, props: { onRetry }, hide }) {
+function Notice({ hue, icon, isVisible, text1, text2, props: { subject, onRetry }, hide }) {
   useAnnouncement(isVisible && text1);
   if (!isVisible) return null;
 
@@ -23,6 +23,11 @@ function Notice({ hue, icon, isVisible, text1, text2, props: { onRetry }, hide }
       <Card role="alert" aria-live="assertive" style={styles.notice}>
         <IconTile round icon={icon} size={36} tone={hue} fill={`${hue}Fill`} />
         <Stack fill gap={2}>
+          {subject && (
+            <Text variant="meta" tone="muted" numberOfLines={1}>
+              {subject}
+            </Text>
+          )}
           <Text variant="label">{text1}</Text>
           {Boolean(text2) && (
             <Text variant="meta" tone="muted" numberOfLines={4}>

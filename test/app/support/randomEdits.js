@@ -14,8 +14,7 @@ export function createDice(seed) {
 
 /** Makes one of the edits that Task detail offers `me`, and gives it as it was queued. */
 export function makeRandomEdit(dice, actions, me, task) {
-  const move = (name) => () =>
-    name === 'approve' ? actions.approveTask(task) : actions.moveTask(task, name, 'A note.');
+  const move = (name) => () => actions.moveTask(task, name, 'A note.');
   const moves = Object.keys(MOVES).filter((name) => name !== 'cancel' && canMove(me, task, name));
   const changeProgress = () =>
     actions.setProgress(task, (task.progress + 1 + dice.below(99)) % 100);
