@@ -19,8 +19,8 @@ function CodeByHand({ person }) {
   return (
     <>
       <Text variant="meta">
-        To let {person.name} in without mail, run this on the server and pass on the code within{' '}
-        {CODE_MINUTES} minutes.
+        To let {person.name} in without mail, run this in Doneby's folder on the server, and pass on
+        the code within {CODE_MINUTES} minutes.
       </Text>
       <Quote>
         <Text selectable variant="label">
