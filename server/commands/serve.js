@@ -1,7 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import { Command } from 'commander';
 import { isLoopback } from '../addresses.js';
-import { buildApp } from '../app.js';
 import { issueSetupCode } from '../auth/setup.js';
 import { openDatabase } from '../db/database.js';
 import { OperatorError } from '../errors.js';
@@ -41,6 +40,8 @@ export const serve = new Command('serve')
     // The log may be a file on the very disk that has filled up, and that must not end the process.
     process.stderr.on('error', () => {});
 
+    // Loaded only here, so that the other commands start sooner.
+    const { buildApp } = await import('../app.js');
     const settings = loadSettings();
     const database = await openDatabase(settings, { migrate: true });
     const app = buildApp({ settings, database, mailer: createMailer(settings) });
