@@ -5,7 +5,6 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createClient } from './client.js';
-import { freePort } from './freePort.js';
 import { codeIn } from './mailer.js';
 import { storageFor } from './postgres.js';
 
@@ -41,13 +40,12 @@ export async function startServerProcess({ engine, env: overrides = {}, ...optio
   const folder = await mkdtemp(path.join(tmpdir(), 'doneby-'));
   const storage = await storageFor(engine, overrides);
   const env = {
-    PORT: String(await freePort()),
+    PORT: '0',
     DATA_DIR: path.join(folder, 'data'),
     ...storage?.env,
     ...overrides,
   };
   const { child, exited, output } = spawnCli(['serve'], { env, ...options });
-  const url = `http://127.0.0.1:${env.PORT}`;
   const run = (...args) => runCli(args, { env, ...options });
 
   /** Gives the exit code. */
@@ -68,6 +66,9 @@ export async function startServerProcess({ engine, env: overrides = {}, ...optio
     await stop();
     throw new Error(`The server did not start:\n${output()}`);
   }
+  // The server picks the port, because one picked for it could be taken before it listens.
+  const { origin: url, port } = new URL(output().match(/running at (\S+)/)[1]);
+  env.PORT = port;
 
   return {
     url,
