@@ -23,6 +23,10 @@ const BUILT_WEB_APP = fileURLToPath(new URL('../web', import.meta.url));
 const REQUEST_TIMEOUT_MS = 30_000;
 
 async function apiRoutes(api) {
+  api.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   await keepAnswersSmall(api);
   await guardRoutes(api);
 

@@ -43,9 +43,12 @@ export function compileSerializer({ schema }) {
 const COMMA = Buffer.from(',');
 
 /** The JSON of a page whose items are already JSON, all as bytes. */
-export const pageOfJson = ({ items, nextCursor }) =>
-  Buffer.concat([
-    Buffer.from('{"items":['),
-    ...items.flatMap((item) => [COMMA, item]).slice(1),
-    Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`),
-  ]);
+export function pageOfJson({ items, nextCursor }) {
+  const parts = [Buffer.from('{"items":[')];
+  for (const item of items) {
+    if (parts.length > 1) parts.push(COMMA);
+    parts.push(item);
+  }
+  parts.push(Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`));
+  return Buffer.concat(parts);
+}

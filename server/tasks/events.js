@@ -31,12 +31,12 @@ export const appendEvents = ({ db, actor }, events, { taskId, at, requestId }) =
 const nameIfPerson = (column) =>
   sql`case when ${isOneOf('field', PEOPLE_FIELDS)} then ${nameOf(column)} end`;
 
+const NAMES = sql`${nameOf('actorId')} as "actorName",
+  ${nameIfPerson('fromValue')} as "fromName", ${nameIfPerson('toValue')} as "toName"`;
+
 export async function withEvents({ db, actor }, task) {
   const { rows: events } = await sql`
-    select id, "taskId", "actorId", type, field, "fromValue", "toValue", text, at,
-      ${nameOf('actorId')} as "actorName",
-      ${nameIfPerson('fromValue')} as "fromName",
-      ${nameIfPerson('toValue')} as "toName",
+    select id, "taskId", "actorId", type, field, "fromValue", "toValue", text, at, ${NAMES},
       case when "actorId" = ${actor.id} then "requestId" end as "requestId"
     from task_events where "taskId" = ${task.id} order by id
   `.execute(db);

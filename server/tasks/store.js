@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { OPEN_STATUSES, PRIORITIES } from '../../rules/tasks.js';
 import { foldText } from '../../rules/text.js';
 import { isOneOf } from '../db/conditions.js';
@@ -15,24 +16,23 @@ export const toColumns = (fields) => ({
   ...('submittedAt' in fields && { submissionRank: fields.submittedAt ?? END_OF_TIME }),
 });
 
-const selectTasks = (db) =>
-  db
-    .selectFrom('tasks')
-    .innerJoin('directory as assignee', 'assignee.id', 'tasks.assigneeId')
-    .innerJoin('directory as creator', 'creator.id', 'tasks.createdBy')
-    .selectAll('tasks')
-    .select([
-      'assignee.name as assigneeName',
-      'assignee.active as assigneeActive',
-      'creator.name as creatorName',
-    ]);
-
-export const findTasks = async (db, ids) =>
-  ids.length > 0 ? selectTasks(db).where('tasks.id', 'in', ids).execute() : [];
+/** Those of the tasks that are in the actor's scope, with the names of their people. */
+export async function findTasks(db, ids) {
+  if (ids.length === 0) return [];
+  const { rows } = await sql`
+    select tasks.*, assignee.name as "assigneeName", assignee.active as "assigneeActive",
+      creator.name as "creatorName"
+    from tasks
+    join directory assignee on assignee.id = "assigneeId"
+    join directory creator on creator.id = "createdBy"
+    where tasks.id in (${sql.join(ids)})
+  `.execute(db);
+  return rows;
+}
 
 /** A task in the actor's scope. Throws 403 for someone else's, and 404 for one that is gone. */
 export async function requireTask(db, id) {
-  const task = await selectTasks(db).where('tasks.id', '=', id).executeTakeFirst();
+  const [task] = await findTasks(db, [id]);
   if (task) return task;
   const exists = await db
     .selectFrom('task_ids')

@@ -42,7 +42,7 @@ test('an unchanged poll is a 304 with no body, and nothing may be cached', async
 
 test('a long answer is compressed in the way that the client accepts, under one tag', async (t) => {
   const { server, employee, assign } = await openCompany(t);
-  await assign({ instructions: 'Count every shelf. '.repeat(200) });
+  await assign({ instructions: '📦 '.repeat(2000) });
   const plain = await employee.api.get('/tasks');
 
   for (const encoding of ['gzip', 'br']) {

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sql } from 'kysely';
 import { assertWritesNothing, storedRows } from '../support/assertions.js';
 import { openCompany } from '../support/fixtures.js';
 import { DEFAULT_ENGINE } from '../support/postgres.js';
