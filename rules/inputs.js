@@ -30,7 +30,7 @@ const textInput =
 export const verbatim = textInput((text) => text);
 
 /** Trimmed text that may span lines. */
-export const paragraph = textInput((text) => text.trim());
+const paragraph = textInput((text) => text.trim());
 
 /** Trimmed text on one line: pasted line breaks and tabs become a space. */
 export const line = textInput((text) => text.trim().replace(/[\r\n\t\u2028\u2029]+/g, ' '));

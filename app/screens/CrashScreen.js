@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/Screen';
 import { EmptyState } from '../components/ui/States';
@@ -8,12 +9,9 @@ export const CrashScreen = ({ resetErrorBoundary }) => (
       icon="alert-triangle"
       title="Something went wrong"
       text="Changes that are waiting to send are safe on this device.">
-      <Button
-        icon="refresh-cw"
-        title="Retry"
-        onPress={resetErrorBoundary}
-        style={{ paddingHorizontal: 32 }}
-      />
+      <Button icon="refresh-cw" title="Retry" onPress={resetErrorBoundary} style={styles.retry} />
     </EmptyState>
   </Screen>
 );
+
+const styles = StyleSheet.create({ retry: { paddingHorizontal: 32 } });

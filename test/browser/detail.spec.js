@@ -117,3 +117,28 @@ test('a task that is taken away leaves the screen and the device', async ({
   await expect(eli.text("You don't have access to this.")).toBeVisible();
   await expect.poll(eli.storedText).not.toContain(task.title);
 });
+
+test('the slider follows a drag and the arrow keys, but not a scroll', async ({
+  signedIn,
+  company,
+}) => {
+  const task = await company.assign({ instructions: 'Every aisle.\n'.repeat(6) });
+  const eli = await signedIn(company.employee, `tasks/${task.id}`);
+  await expect(eli.log.text(/created this task/)).toBeVisible();
+  const slider = eli.role('slider');
+  const { x, y, width } = await slider.boundingBox();
+  const at = (share, rise = 0) => ({ x: x + width * share, y: y + 20 - rise });
+
+  await eli.swipe(at(0.05), at(0.2), at(0.35), at(0.5));
+  await slider.press('ArrowRight');
+  await eli.swipe(at(0.9), at(0.9, 30), at(0.9, 80), at(0.9, 160));
+  await eli.comment('Scrolled');
+
+  await expectLogged(company.employee, task).toEqual(['50', '55', 'Scrolled']);
+});
+
+test('a title of one long word pushes nothing off its row', async ({ signedIn, company }) => {
+  const task = await company.assign({ title: 'W'.repeat(120) });
+  const eli = await signedIn(company.employee);
+  await expect(eli.row(task.title).text('To do')).toBeInViewport({ ratio: 1 });
+});

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Button } from '../ui/Button';
 import { EMAIL_INPUT, FormFailure, FormText } from '../ui/FormParts';
 import { Row, Stack } from '../ui/Layout';
@@ -14,7 +15,7 @@ export const Step = ({ title, text, form, action, links, children }) => (
     <FormFailure form={form} />
     <Button title={action} busy={form.isSaving} onPress={form.submit} />
     {links && (
-      <Row wrap gap={0} style={{ justifyContent: 'space-evenly' }}>
+      <Row wrap gap={0} style={styles.links}>
         {links}
       </Row>
     )}
@@ -32,3 +33,5 @@ export const EmailField = ({ form }) => (
     {...EMAIL_INPUT}
   />
 );
+
+const styles = StyleSheet.create({ links: { justifyContent: 'space-evenly' } });

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { INPUTS } from '../../../rules/inputs.js';
 import { saveDraft, useDraft } from '../../store/drafts';
@@ -14,10 +15,18 @@ export function CommentBox({ task, onFocus, onBlur }) {
   const problem = INPUTS.comment.check(comment);
   const error = comment && problem;
   const { box, handlers } = useFieldBox({ error, onFocus, onBlur });
+  const input = useRef(null);
+
+  function send() {
+    addComment(task, comment);
+    input.current.focus();
+  }
+
   return (
     <Field error={error}>
       <Row style={[styles.box, box]}>
         <BareInput
+          ref={input}
           multiline
           aria-label="Comment"
           placeholder="Write a comment"
@@ -31,7 +40,7 @@ export function CommentBox({ task, onFocus, onBlur }) {
           label="Send comment"
           tone={problem ? 'muted' : 'ink'}
           disabled={Boolean(problem)}
-          onPress={() => addComment(task, comment)}
+          onPress={send}
           style={[styles.send, { backgroundColor: problem ? colors.track : colors.brand }]}
         />
       </Row>

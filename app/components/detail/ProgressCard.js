@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { setProgress } from '../../store/taskActions';
@@ -7,6 +6,7 @@ import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FILL, Row } from '../ui/Layout';
 import { Heading, Text } from '../ui/Text';
+import { ProgressSlider } from './ProgressSlider';
 
 const BUTTON_STEP = 10;
 
@@ -39,23 +39,7 @@ export function ProgressCard({ task }) {
           onPress={() => commit(shown - BUTTON_STEP)}
           style={stepButton}
         />
-        <Slider
-          aria-label="Progress"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={shown}
-          maximumValue={100}
-          step={5}
-          tapToSeek
-          value={task.progress}
-          onSlidingStart={setDragged}
-          onValueChange={(value) => setDragged((before) => (before === null ? null : value))}
-          onSlidingComplete={commit}
-          minimumTrackTintColor={colors.brand}
-          maximumTrackTintColor={colors.track}
-          thumbTintColor={colors.accentIcon}
-          style={styles.slider}
-        />
+        <ProgressSlider value={task.progress} setDragged={setDragged} onCommit={commit} />
         <IconButton
           icon="plus"
           label={`${BUTTON_STEP}% more`}
@@ -69,5 +53,4 @@ export function ProgressCard({ task }) {
 
 const styles = StyleSheet.create({
   step: { borderRadius: TOUCH / 2 },
-  slider: { flex: 1, height: TOUCH },
 });

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useWatch } from 'react-hook-form';
 import { FIELD_LABELS, PRIORITY_LABELS } from '../../../rules/tasks.js';
 import { momentText } from '../../format/dates';
@@ -34,7 +35,7 @@ export function ConflictPanel({ conflict, newer, form, nameOf }) {
         .filter((name) => mine[name] !== newer[name])
         .map((name) => (
           <Card key={name}>
-            <Row style={{ marginVertical: -10 }}>
+            <Row style={styles.head}>
               <Text variant="label" style={FILL}>
                 You both changed the {FIELD_LABELS[name]}
               </Text>
@@ -47,3 +48,5 @@ export function ConflictPanel({ conflict, newer, form, nameOf }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ head: { marginVertical: -10 } });

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { PRIORITY_LABELS } from '../../../rules/tasks.js';
 import { useClock } from '../../hooks/useClock';
 import { ask } from '../../store/dialogs';
@@ -57,7 +58,8 @@ export const TaskFields = ({ form, base, nameOf }) => (
       placeholder="What needs doing?"
       multiline
       rows={1}
-      submitBehavior="blurAndSubmit"
+      blurOnSubmit
+      onSubmitEditing={Keyboard.dismiss}
     />
     <AssigneeField form={form} nameOf={nameOf} />
     <DueField form={form} savedDueAt={base?.dueAt} />

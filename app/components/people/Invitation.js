@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { CODE_MINUTES } from '../../../rules/inputs.js';
 import { codeCommand } from '../../format/commands';
 import { useServerStatus } from '../../hooks/useServerStatus';
@@ -65,7 +66,7 @@ export function Invitation({ person }) {
         title="Resend invitation"
         busy={isSending}
         onPress={resend}
-        style={{ alignSelf: 'flex-start', marginTop: 4 }}
+        style={styles.resend}
       />
     </Callout>
   );
@@ -89,3 +90,5 @@ export const InvitationSheet = ({ person, onAnswer }) => (
     <Invitation person={person} />
   </Sheet>
 );
+
+const styles = StyleSheet.create({ resend: { alignSelf: 'flex-start', marginTop: 4 } });

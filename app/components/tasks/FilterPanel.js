@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { isLeader } from '../../../rules/people.js';
 import { PRIORITY_LABELS, STATUS_LABELS } from '../../../rules/tasks.js';
 import { ask } from '../../store/dialogs';
@@ -62,7 +63,7 @@ export function FilterPanel({ filters, onClose }) {
   const isAdmin = me.role === 'admin';
   const { mine, assigneeInactive } = filters;
   return (
-    <Card style={{ paddingTop: 4 }}>
+    <Card style={styles.panel}>
       <Row>
         <Heading variant="cardTitle" style={FILL}>
           Filters
@@ -109,3 +110,5 @@ export function FilterPanel({ filters, onClose }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ panel: { paddingTop: 4 } });

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { OPEN_STATUSES } from '../../../rules/tasks.js';
 import { countOf } from '../../../rules/text.js';
 import { useScreenQuery } from '../../hooks/useScreenQuery';
@@ -45,7 +46,7 @@ function OwnTasksHint({ me }) {
         <LinkButton
           title="Show mine"
           tone="blue"
-          style={{ marginVertical: -12 }}
+          style={styles.link}
           onPress={() => showOnly({ mine: true, status: OPEN_STATUSES })}
         />
       }
@@ -56,7 +57,8 @@ function OwnTasksHint({ me }) {
 /** What scrolls with the Task list, above its first row. */
 export function ListPreamble({ filters, query, isPanelOpen, onClosePanel }) {
   const me = useMe();
-  const isPlainView = viewOf(filters) === 'open' && appliedFilters(filters).length === 0;
+  const isPlainView =
+    viewOf(filters) === 'open' && !filters.search && appliedFilters(filters).length === 0;
   return (
     <ListHeader>
       {isPanelOpen ? (
@@ -70,3 +72,5 @@ export function ListPreamble({ filters, query, isPanelOpen, onClosePanel }) {
     </ListHeader>
   );
 }
+
+const styles = StyleSheet.create({ link: { marginVertical: -12 } });

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { quickChange } from '../../flows/quickChange';
 import { Button, LinkButton } from '../ui/Button';
 import { FILL, Row } from '../ui/Layout';
@@ -15,7 +16,7 @@ export function SelectionBar({ selection, shownIds, hasMore }) {
 
   return (
     <Footer>
-      <Row style={{ marginVertical: -8 }}>
+      <Row style={styles.head}>
         <Text variant="strong" aria-live="polite" style={FILL}>
           {ids.length} selected
         </Text>
@@ -33,10 +34,15 @@ export function SelectionBar({ selection, shownIds, hasMore }) {
             {...button}
             disabled={ids.length === 0}
             onPress={() => change(field)}
-            style={{ flexGrow: 1, paddingHorizontal: 8 }}
+            style={styles.action}
           />
         ))}
       </Row>
     </Footer>
   );
 }
+
+const styles = StyleSheet.create({
+  head: { marginVertical: -8 },
+  action: { flexGrow: 1, paddingHorizontal: 8 },
+});

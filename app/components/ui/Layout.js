@@ -22,8 +22,9 @@ export const ListHeader = ({ children }) => (
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  // Without a minimum, a browser lets one long word push its neighbours out.
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
 });
 
 export const { fill: FILL, shrink: SHRINK } = styles;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LinkButton } from './Button';
 import { Text } from './Text';
 
@@ -17,13 +17,9 @@ export function LongText({ text, lines, variant }) {
       <Text variant={variant} selectable={!isCut} numberOfLines={isCut ? lines : undefined}>
         {text}
       </Text>
-      {isCut && (
-        <LinkButton
-          title="Show all"
-          onPress={() => setOpened(text)}
-          style={{ alignSelf: 'flex-start', marginVertical: -8 }}
-        />
-      )}
+      {isCut && <LinkButton title="Show all" onPress={() => setOpened(text)} style={styles.more} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ more: { alignSelf: 'flex-start', marginVertical: -8 } });

@@ -23,7 +23,7 @@ export const EmptyState = ({ icon, title, text, children }) => (
   </Stack>
 );
 
-export function Skeleton({ cards = 4 }) {
+function Skeleton({ cards = 4 }) {
   const bone = [styles.bone, { backgroundColor: useColors().track }];
   return (
     <Stack accessible role="progressbar" aria-label="Loading">

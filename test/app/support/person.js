@@ -8,7 +8,7 @@ import { SERVER_URL } from './server';
 // What the person holding the phone does.
 
 /** The moment that a person takes to look at the screen. */
-export async function glance() {
+async function glance() {
   await wait(1000);
   expectNoBareText();
 }

@@ -89,6 +89,15 @@ export class Device extends Area {
     await this.tap('Send comment');
   }
 
+  async swipe(start, ...points) {
+    const screen = await this.page.context().newCDPSession(this.page);
+    const touch = (type, ...touchPoints) =>
+      screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await touch('touchStart', start);
+    for (const point of points) await touch('touchMove', point);
+    await touch('touchEnd');
+  }
+
   /** Scrolls a list, whose rows appear only as they come near, until `target` is in full view. */
   async scrollTo(target) {
     await this.page.mouse.move(195, 500);
