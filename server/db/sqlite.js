@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely } from 'kysely';
-import { groupCommits } from './groupCommits.js';
+import { sharedTransactions } from './sharedTransactions.js';
 import { TunedSqliteDialect } from './sqliteDialect.js';
 
 const UNAVAILABLE_CODES = /^SQLITE_(BUSY|CANTOPEN|FULL|IOERR|NOMEM|READONLY)/;
@@ -74,8 +74,7 @@ export function sqliteEngine(file, { create }) {
   );
   const db = new Kysely({ dialect });
 
-  const snapshot = db.transaction().setAccessMode('read only');
-  const inNextCommit = groupCommits(db);
+  const { read, write } = sharedTransactions(db);
 
   const actingAs = (actorId, work) => async (transaction) => {
     currentActorId = actorId;
@@ -89,8 +88,8 @@ export function sqliteEngine(file, { create }) {
   return {
     db,
     location: file,
-    read: (actorId, work) => snapshot.execute(actingAs(actorId, work)),
-    write: (actorId, work) => inNextCommit(actingAs(actorId, work)),
+    read: (actorId, work) => read(actingAs(actorId, work)),
+    write: (actorId, work) => write(actingAs(actorId, work)),
     isUnavailable: (error) => UNAVAILABLE_CODES.test(error.code),
     ddl: {
       key: 'text',

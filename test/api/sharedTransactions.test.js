@@ -16,6 +16,24 @@ async function openWriters(t) {
   return { ...company, changeOwn };
 }
 
+test('of reads that arrive together, each has its own actor and fails alone', async (t) => {
+  const { server, employee, teammate, outsider } = await openCompany(t);
+  const namesIn = (view, actorId) =>
+    server.database.read(actorId, (db) => db.selectFrom(view).select('name').execute());
+
+  const outcomes = await Promise.allSettled([
+    namesIn('users', employee.id),
+    namesIn('no_such_view', teammate.id),
+    namesIn('users', null),
+    namesIn('users', outsider.id),
+  ]);
+
+  assert.deepEqual(
+    outcomes.map(({ value, status }) => value ?? status),
+    [[{ name: employee.name }], 'rejected', [], [{ name: outsider.name }]]
+  );
+});
+
 test('of writes that arrive together, each has its own actor and fails alone', async (t) => {
   const { server, employee, teammate, outsider, changeOwn } = await openWriters(t);
   const refusal = new Error('Refused after writing');

@@ -1,0 +1,57 @@
+import { setImmediate as afterPendingRequests } from 'node:timers/promises';
+import { CompiledQuery, isAbortedTransactionError } from 'kysely';
+
+const SAVEPOINT = CompiledQuery.raw('savepoint one_write');
+const UNDO = CompiledQuery.raw('rollback to one_write');
+const RELEASE = CompiledQuery.raw('release one_write');
+
+async function outcomeOf(transaction, work) {
+  try {
+    return { value: await work(transaction) };
+  } catch (error) {
+    // A full disk can end the whole transaction, and then everything in it has failed.
+    if (isAbortedTransactionError(error)) throw error;
+    return { error };
+  }
+}
+
+async function outcomeOrUndo(transaction, work) {
+  await transaction.executeQuery(SAVEPOINT);
+  const outcome = await outcomeOf(transaction, work);
+  if ('error' in outcome) await transaction.executeQuery(UNDO);
+  await transaction.executeQuery(RELEASE);
+  return outcome;
+}
+
+function inGroups(transactions, attempt) {
+  let waiting = [];
+  let nextOutcomes;
+
+  function runWaiting() {
+    const group = waiting;
+    waiting = [];
+    return transactions.execute(async (transaction) => {
+      const outcomes = [];
+      for (const work of group) outcomes.push(await attempt(transaction, work));
+      return outcomes;
+    });
+  }
+
+  return async (work) => {
+    const place = waiting.push(work) - 1;
+    if (place === 0) nextOutcomes = afterPendingRequests().then(runWaiting);
+    const outcome = (await nextOutcomes)[place];
+    if ('error' in outcome) throw outcome.error;
+    return outcome.value;
+  };
+}
+
+/**
+ * `read(work)` and `write(work)` run `work(transaction)`. Those that arrive together take turns in
+ * one transaction, so reads share its setup and writes share the wait for the disk. Each still
+ * succeeds or fails alone, and none settles before the commit.
+ */
+export const sharedTransactions = (db) => ({
+  read: inGroups(db.transaction().setAccessMode('read only'), outcomeOf),
+  write: inGroups(db.transaction(), outcomeOrUndo),
+});
