@@ -4,8 +4,8 @@ import { compileSerializer } from '../http/serializer.js';
 import { task as taskSchema } from './schemas.js';
 import { findTasks } from './store.js';
 
-// About 10,000 ordinary tasks.
-const MOST_BYTES = 8_000_000;
+// About 7,000 ordinary tasks.
+const MOST_BYTES = 5_000_000;
 
 const DIRECTORY_VERSION = sql`select version from directory_version`;
 
