@@ -23,6 +23,8 @@ function connect(file, create) {
   connection.pragma('foreign_keys = ON');
   // Else the undo log of a write spills into a new temporary file.
   connection.pragma('temp_store = MEMORY');
+  // Copying the log back every 40 MB, not every 4, writes a busy page once instead of many times.
+  connection.pragma('wal_autocheckpoint = 10000');
   return connection;
 }
 

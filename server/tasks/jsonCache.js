@@ -9,9 +9,11 @@ const MOST_BYTES = 5_000_000;
 
 const DIRECTORY_VERSION = sql`select version from directory_version`;
 
-/** Differs after any change to a task's JSON. A reminder and a new name leave `updatedAt` alone. */
-const versionOf = (task, directory) =>
-  `${task.updatedAt} ${task.reminderSent} ${directory.version}`;
+/** A reminder and a new name change a task's JSON, but leave its `updatedAt` alone. */
+const isCurrent = (entry, task, directory) =>
+  entry?.updatedAt === task.updatedAt &&
+  entry.reminderSent === task.reminderSent &&
+  entry.directoryVersion === directory.version;
 
 /**
  * Lists are polled, and nearly every task in one is as it was the last time, so the JSON of each is
@@ -32,12 +34,13 @@ export function createTaskJsonCache() {
 
     for (const task of found) {
       const entry = entries.get(task.id);
-      if (entry?.version === versionOf(task, directory)) jsonById.set(task.id, entry.json);
+      if (isCurrent(entry, task, directory)) jsonById.set(task.id, entry.json);
       else missing.push(task.id);
     }
     for (const task of await findTasks(db, missing)) {
       const json = utf8.encode(stringify(task));
-      entries.set(task.id, { version: versionOf(task, directory), json });
+      const { updatedAt, reminderSent } = task;
+      entries.set(task.id, { updatedAt, reminderSent, directoryVersion: directory.version, json });
       jsonById.set(task.id, json);
     }
     return found.map(({ id }) => jsonById.get(id));
