@@ -13,9 +13,15 @@ export function usePolling(poll, subject = true, every = POLL_MS) {
 
   useEffect(() => {
     if (!subject) return;
-    run();
+    // The screen is drawn first.
+    const first = setTimeout(() => run());
     const timer = setInterval(() => isInBackground() || run(), every);
-    const stops = [onReturn(() => run()), onReconnect(() => run()), () => clearInterval(timer)];
+    const stops = [
+      onReturn(() => run()),
+      onReconnect(() => run()),
+      () => clearTimeout(first),
+      () => clearInterval(timer),
+    ];
     return () => stops.forEach((stop) => stop());
   }, [subject, every]);
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useCache } from '../store/cache';
 import { isUnsent, useOutbox } from '../store/outbox';
 import { taskCountsQuery } from '../store/resources';
@@ -14,5 +15,6 @@ export function useReviewCount(live = false) {
     const ids = new Set(decisions.map((edit) => edit.taskId));
     return [...ids].filter((id) => tasks[id]?.status === 'submitted').length;
   });
-  return Math.max(0, submitted - decidedHere);
+  // The count can wait until a tap on Approve has shown its result.
+  return useDeferredValue(Math.max(0, submitted - decidedHere));
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useCache } from '../store/cache';
 import { pagesOf, refresh } from '../store/queries';
 import { submissionsQuery, taskQuery } from '../store/resources';
@@ -31,13 +31,14 @@ export function useReviewRun() {
   const isDecided = ({ id }) => id in decisions && !undoneIds.includes(decisions[id].id);
   const index = submissions?.findIndex((task) => !isDecided(task)) ?? -1;
 
+  const shownIndex = useDeferredValue(index);
   useEffect(() => {
-    if (index < 0) return;
+    if (shownIndex < 0) return;
     submissions
-      .slice(index + 1, index + 1 + READ_AHEAD)
+      ?.slice(shownIndex + 1, shownIndex + 1 + READ_AHEAD)
       .filter(({ id }, ahead) => ahead === 0 || !useCache.getState().logs[id])
       .forEach(({ id }) => refresh(taskQuery(id)));
-  }, [submissions, index]);
+  }, [submissions, shownIndex]);
 
   async function restart() {
     setSubmissions(await loadSubmissions());

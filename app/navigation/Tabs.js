@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isLeader } from '../../rules/people.js';
 import { Icon } from '../components/ui/Icon';
@@ -76,8 +76,7 @@ const TabScreens = memo(function TabScreens({ leads, toReview }) {
 
 export function Tabs() {
   const leads = isLeader(useMe());
-  // The badge can wait until a tap on Approve has shown its result.
-  const toReview = useDeferredValue(useReviewCount(leads));
+  const toReview = useReviewCount(leads);
   usePushMessages();
   return <TabScreens leads={leads} toReview={toReview} />;
 }

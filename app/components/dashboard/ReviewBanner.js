@@ -1,11 +1,11 @@
+import { memo } from 'react';
 import { useReviewCount } from '../../hooks/useReviewCount';
 import { openReview } from '../../navigation/destinations';
 import { IconTile } from '../ui/Avatar';
 import { Banner } from '../ui/Banner';
 import { Touchable } from '../ui/Touchable';
 
-export function ReviewBanner() {
-  const count = useReviewCount();
+const Waiting = memo(function Waiting({ count }) {
   if (count === 0) return null;
   return (
     <Touchable onPress={openReview}>
@@ -16,4 +16,6 @@ export function ReviewBanner() {
       />
     </Touchable>
   );
-}
+});
+
+export const ReviewBanner = () => <Waiting count={useReviewCount()} />;

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { undo, useUndo } from '../../store/undo';
@@ -8,7 +9,8 @@ import { Text } from '../ui/Text';
 
 export function UndoBar() {
   const colors = useColors();
-  const offer = useUndo(({ offers }) => offers.at(-1));
+  // The result of a tap is drawn first, and its Undo a moment later.
+  const offer = useDeferredValue(useUndo(({ offers }) => offers.at(-1)));
   useAnnouncement(offer && `${offer.message}: ${offer.subject}`);
   return (
     <View aria-live="polite">

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isLeader } from '../../../rules/people.js';
 import { isOverdue, PRIORITY_LABELS } from '../../../rules/tasks.js';
@@ -11,35 +12,57 @@ import { Row } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
 import { PriorityChip } from './TaskChips';
 
+/** With `controls`, the id of a task, it opens the picker for that task's `field`. */
+function Fact({ controls, field, label, style, children }) {
+  if (!controls) return <View style={[styles.fact, style]}>{children}</View>;
+  return (
+    <Touchable
+      label={label}
+      onPress={() => quickChange([controls], field)}
+      style={[styles.fact, style]}>
+      {children}
+    </Touchable>
+  );
+}
+
+const Assignee = memo(function Assignee({ name, controls }) {
+  return (
+    <Fact
+      controls={controls}
+      field="assigneeId"
+      label={`Assignee: ${name}`}
+      style={styles.assignee}>
+      <IconLine icon="user" numberOfLines={1}>
+        {name}
+      </IconLine>
+    </Fact>
+  );
+});
+
+const Due = memo(function Due({ status, dueAt, controls }) {
+  const due = useClock((now) => briefMomentText(dueAt, now));
+  const isLate = useClock((now) => isOverdue({ status, dueAt }, now));
+  return (
+    <Fact controls={controls} field="dueAt" label={`Due: ${due}${isLate ? ', overdue' : ''}`}>
+      <IconLine icon={isLate ? 'alert-circle' : 'calendar'} tone={isLate ? 'danger' : undefined}>
+        {due}
+      </IconLine>
+    </Fact>
+  );
+});
+
 /** A row's assignee, due date and priority. `asControls` makes each open its picker. */
 export function RowFacts({ task, asControls }) {
   const showsAssignee = isLeader(useMe());
-  const due = useClock((now) => briefMomentText(task.dueAt, now));
-  const isLate = useClock((now) => isOverdue(task, now));
-
-  const Fact = asControls ? Touchable : View;
-  const control = (field, label) =>
-    asControls && { label, onPress: () => quickChange([task.id], field) };
-
+  const controls = asControls && task.id;
   return (
     <Row wrap gap={0} style={styles.facts}>
-      {showsAssignee && (
-        <Fact
-          style={[styles.fact, styles.assignee]}
-          {...control('assigneeId', `Assignee: ${task.assigneeName}`)}>
-          <IconLine icon="user" numberOfLines={1}>
-            {task.assigneeName}
-          </IconLine>
-        </Fact>
-      )}
-      <Fact style={styles.fact} {...control('dueAt', `Due: ${due}${isLate ? ', overdue' : ''}`)}>
-        <IconLine icon={isLate ? 'alert-circle' : 'calendar'} tone={isLate ? 'danger' : undefined}>
-          {due}
-        </IconLine>
-      </Fact>
+      {showsAssignee && <Assignee name={task.assigneeName} controls={controls} />}
+      <Due status={task.status} dueAt={task.dueAt} controls={controls} />
       <Fact
-        style={styles.fact}
-        {...control('priority', `Priority: ${PRIORITY_LABELS[task.priority]}`)}>
+        controls={controls}
+        field="priority"
+        label={`Priority: ${PRIORITY_LABELS[task.priority]}`}>
         <PriorityChip priority={task.priority} />
       </Fact>
     </Row>

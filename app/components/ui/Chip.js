@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, useColors } from '../../theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-export function Chip({ label, hue = 'grey', icon }) {
+export const Chip = memo(function Chip({ label, hue = 'grey', icon }) {
   const colors = useColors();
   return (
     <Row gap={3} style={[styles.chip, { backgroundColor: colors[`${hue}Fill`] }]}>
@@ -14,7 +15,7 @@ export function Chip({ label, hue = 'grey', icon }) {
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: { borderRadius: RADIUS.pill, paddingHorizontal: 9, paddingVertical: 4 },

@@ -1,7 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { useColors } from '../../theme';
 
-export function Gradient({ hue = 'orange', ...rest }) {
+export const Gradient = memo(function Gradient({ hue = 'orange', ...rest }) {
   const colors = useColors().gradients[hue];
   return <LinearGradient colors={colors} start={[0, 0]} end={[1, 1]} {...rest} />;
-}
+});

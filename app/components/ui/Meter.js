@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../theme';
 
-export function Meter({ percent, label, tone = 'accentIcon', rounded }) {
+export const Meter = memo(function Meter({ percent, label, tone = 'accentIcon', rounded }) {
   const colors = useColors();
   return (
     <View
@@ -15,7 +16,7 @@ export function Meter({ percent, label, tone = 'accentIcon', rounded }) {
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { height: 6 },

@@ -70,5 +70,5 @@ export const SCREEN_LIST = {
   contentContainerStyle: styles.listContent,
   keyboardDismissMode: Platform.select({ native: 'on-drag' }),
   initialNumToRender: 8,
-  windowSize: 7,
+  windowSize: 5,
 };

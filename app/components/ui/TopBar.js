@@ -1,18 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../theme';
 import { IconButton } from './Button';
 import { FILL, Row } from './Layout';
 import { Heading, Text } from './Text';
 
-/** The head of a screen that was opened from another. */
-export function TopBar({ title, action }) {
+const BackButton = memo(function BackButton() {
   const navigation = useNavigation();
   return (
+    <View style={styles.side}>
+      <IconButton icon="chevron-left" size={26} label="Back" onPress={navigation.goBack} />
+    </View>
+  );
+});
+
+/** The head of a screen that was opened from another. */
+export function TopBar({ title, action }) {
+  return (
     <Row style={styles.bar}>
-      <View style={styles.side}>
-        <IconButton icon="chevron-left" size={26} label="Back" onPress={navigation.goBack} />
-      </View>
+      <BackButton />
       <Heading center level={1} variant="heading" numberOfLines={1} style={FILL}>
         {title}
       </Heading>
