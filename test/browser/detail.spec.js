@@ -129,9 +129,9 @@ test('the slider follows a drag and the arrow keys, but not a scroll', async ({
   const { x, y, width } = await slider.boundingBox();
   const at = (share, rise = 0) => ({ x: x + width * share, y: y + 20 - rise });
 
-  await eli.swipe(at(0.05), at(0.2), at(0.35), at(0.5));
+  await eli.touch(at(0.05), at(0.2), at(0.35), at(0.5));
   await slider.press('ArrowRight');
-  await eli.swipe(at(0.9), at(0.9, 30), at(0.9, 80), at(0.9, 160));
+  await eli.touch(at(0.9), at(0.9, 30), at(0.9, 80), at(0.9, 160));
   await eli.comment('Scrolled');
 
   await expectLogged(company.employee, task).toEqual(['50', '55', 'Scrolled']);

@@ -89,13 +89,14 @@ export class Device extends Area {
     await this.tap('Send comment');
   }
 
-  async swipe(start, ...points) {
+  /** Puts a finger down at `start`, moves it through `points`, and lifts it. */
+  async touch(start, ...points) {
     const screen = await this.page.context().newCDPSession(this.page);
-    const touch = (type, ...touchPoints) =>
+    const send = (type, ...touchPoints) =>
       screen.send('Input.dispatchTouchEvent', { type, touchPoints });
-    await touch('touchStart', start);
-    for (const point of points) await touch('touchMove', point);
-    await touch('touchEnd');
+    await send('touchStart', start);
+    for (const point of points) await send('touchMove', point);
+    await send('touchEnd');
   }
 
   /** Scrolls a list, whose rows appear only as they come near, until `target` is in full view. */
