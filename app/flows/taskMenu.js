@@ -1,4 +1,3 @@
-import { isLeader } from '../../rules/people.js';
 import { canDeleteTask } from '../../rules/taskAccess.js';
 import { canMove } from '../../rules/transitions.js';
 import { askToConfirm } from '../components/ui/ConfirmSheet';
@@ -36,8 +35,6 @@ async function confirmDelete(task, onDeleted) {
     showFailure(error, () => confirmDelete(shownTask(task.id) ?? task, onDeleted));
   }
 }
-
-export const hasTaskMenu = isLeader;
 
 /** The rare and risky actions of Task detail. */
 export async function openTaskMenu({ me, org, task, onDeleted }) {

@@ -5,3 +5,5 @@ export const explainRefusal = ({ message, task, staleVersion }) => ({
   message,
   detail: task ? changesSince(task.events, staleVersion) : '',
 });
+
+export const refusalText = ({ message, detail }) => `${message} ${detail}`.trim();

@@ -1,12 +1,12 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { askToConfirm } from '../components/ui/ConfirmSheet';
 
-/** Marks a navigation action as following a save, so that it is not questioned. */
-export const afterSaving = (action) => ({ ...action, followsSave: true });
-
-/** Asks before a screen with unsaved changes is left, or its browser tab is closed. */
+/**
+ * Asks before a screen with unsaved changes is left, or its browser tab is closed. Gives a function
+ * that leaves unquestioned after a save: back, or by the navigation action that it is given.
+ */
 export function useLeaveGuard(isDirty) {
   const navigation = useNavigation();
 
@@ -28,4 +28,6 @@ export function useLeaveGuard(isDirty) {
     window.addEventListener('beforeunload', question);
     return () => window.removeEventListener('beforeunload', question);
   }, [isDirty]);
+
+  return (action = CommonActions.goBack()) => navigation.dispatch({ ...action, followsSave: true });
 }

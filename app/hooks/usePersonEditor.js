@@ -1,4 +1,3 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { INPUTS } from '../../rules/inputs.js';
 import { canSupervise, editableFields } from '../../rules/people.js';
@@ -8,7 +7,7 @@ import { showSuccess } from '../store/notices';
 import { addPerson, changePerson } from '../store/people';
 import { useMe } from '../store/profile';
 import { changesFrom, useCheckedForm } from './useCheckedForm';
-import { afterSaving, useLeaveGuard } from './useLeaveGuard';
+import { useLeaveGuard } from './useLeaveGuard';
 
 const fieldsToAdd = (me) =>
   new Set([
@@ -41,7 +40,6 @@ async function announce(saved) {
 /** Edits `person`, or adds someone. `fields` names what the form shows and sends right now. */
 export function usePersonEditor(person, people) {
   const me = useMe();
-  const navigation = useNavigation();
   const reports = people.filter(({ supervisorId }) => supervisorId === person?.id);
 
   function fieldsFor(values) {
@@ -61,7 +59,7 @@ export function usePersonEditor(person, people) {
     const changes = changesFrom(person ?? {}, Object.fromEntries(shown));
     if (changes)
       await announce(await (person ? changePerson(person.id, changes) : addPerson(changes)));
-    navigation.dispatch(afterSaving(CommonActions.goBack()));
+    leaveSaved();
   }
 
   const form = useCheckedForm({
@@ -83,7 +81,7 @@ export function usePersonEditor(person, people) {
     defaultValues: valuesOf(person),
     save,
   });
-  useLeaveGuard(form.isDirty);
+  const leaveSaved = useLeaveGuard(form.isDirty);
 
   return {
     form,

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { isInBackground, onReturn } from '../platform/appPresence';
+import { stopAll } from '../platform/stopAll';
 import { onReconnect } from '../store/network';
 
 const POLL_MS = 15_000;
@@ -16,12 +17,11 @@ export function usePolling(poll, subject = true, every = POLL_MS) {
     // The screen is drawn first.
     const first = setTimeout(() => run());
     const timer = setInterval(() => isInBackground() || run(), every);
-    const stops = [
+    return stopAll([
       onReturn(() => run()),
       onReconnect(() => run()),
       () => clearTimeout(first),
       () => clearInterval(timer),
-    ];
-    return () => stops.forEach((stop) => stop());
+    ]);
   }, [subject, every]);
 }

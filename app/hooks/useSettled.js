@@ -7,6 +7,7 @@ const SETTLE_MS = 600;
 export function useSettled(subject) {
   const [settled, setSettled] = useState(null);
   useEffect(() => {
+    if (subject === null) return;
     const timer = setTimeout(() => setSettled(subject), SETTLE_MS);
     return () => {
       clearTimeout(timer);

@@ -1,4 +1,4 @@
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 import { useEffect, useState } from 'react';
@@ -14,7 +14,7 @@ import { recallDraft, saveDraft } from '../store/drafts';
 import { addTask, changeFields } from '../store/fieldEdits';
 import { shownTask } from '../store/shownTask';
 import { changesFrom, useCheckedForm } from './useCheckedForm';
-import { afterSaving, useLeaveGuard } from './useLeaveGuard';
+import { useLeaveGuard } from './useLeaveGuard';
 
 const fieldsOf = (task) =>
   Object.fromEntries(Object.keys(FIELD_LABELS).map((name) => [name, task[name]]));
@@ -34,7 +34,6 @@ const newFields = (copied) => ({
 
 /** Edits `existing`, or makes a new task: a blank one, or one filled in from `copied`. */
 export function useTaskEditor({ existing, copied }) {
-  const navigation = useNavigation();
   const draftId = existing?.id ?? `new${copied?.id ?? ''}`;
   const [draft] = useState(() => recallDraft(draftId, 'editor'));
   // The version that the changes are made against. Polls do not move it; a conflict does.
@@ -60,7 +59,7 @@ export function useTaskEditor({ existing, copied }) {
     // If an earlier try was saved but its answer lost, the server answers with that one.
     const since = changesFrom(task, values);
     if (since) await changeFields(task, since);
-    navigation.dispatch(afterSaving(StackActions.replace('Task', { id: task.id })));
+    leaveSaved(StackActions.replace('Task', { id: task.id }));
   }
 
   async function update(values) {
@@ -74,7 +73,7 @@ export function useTaskEditor({ existing, copied }) {
       if (error.code !== 'conflict') throw error;
       return showConflict(error, changes);
     }
-    navigation.dispatch(afterSaving(CommonActions.goBack()));
+    leaveSaved();
   }
 
   const form = useCheckedForm({
@@ -90,7 +89,7 @@ export function useTaskEditor({ existing, copied }) {
 
   const values = useWatch({ control: form.control });
   const isDirty = changesFrom(untouched, values) !== null;
-  useLeaveGuard(isDirty);
+  const leaveSaved = useLeaveGuard(isDirty);
 
   // Leaving the editor clears the draft, so one is left only if the app was closed meanwhile.
   useEffect(() => {

@@ -1,4 +1,3 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { INPUTS } from '../../rules/inputs.js';
 import { FormSwitch, FormText, SaveFooter } from '../components/ui/FormParts';
@@ -8,14 +7,13 @@ import { Heading } from '../components/ui/Text';
 import { TopBar } from '../components/ui/TopBar';
 import { changesFrom, useCheckedForm } from '../hooks/useCheckedForm';
 import { useFirstKnown } from '../hooks/useFirstKnown';
-import { afterSaving, useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { showSuccess } from '../store/notices';
 import { saveOrg, useOrg } from '../store/profile';
 
 const TITLE = 'Org settings';
 
 function Editor({ org }) {
-  const navigation = useNavigation();
   const { name, managerCanDeleteTasks, managerCanCreateEmployees } = org;
   const lead = INPUTS.reminderLeadHours;
   const form = useCheckedForm({
@@ -30,10 +28,10 @@ function Editor({ org }) {
       const changes = changesFrom(org, values);
       if (changes) await saveOrg(changes);
       showSuccess('Saved');
-      navigation.dispatch(afterSaving(CommonActions.goBack()));
+      leaveSaved();
     },
   });
-  useLeaveGuard(form.isDirty);
+  const leaveSaved = useLeaveGuard(form.isDirty);
 
   return (
     <Screen header={<TopBar title={TITLE} />} footer={<SaveFooter form={form} />}>

@@ -1,3 +1,4 @@
+import { isLeader } from '../../rules/people.js';
 import { canEditTask } from '../../rules/taskAccess.js';
 import { canSetProgress } from '../../rules/transitions.js';
 import { NextStep } from '../components/detail/NextStep';
@@ -11,7 +12,7 @@ import { PendingScreen } from '../components/ui/PendingScreen';
 import { Screen } from '../components/ui/Screen';
 import { StaleWarning } from '../components/ui/States';
 import { TopBar } from '../components/ui/TopBar';
-import { hasTaskMenu, openTaskMenu } from '../flows/taskMenu';
+import { openTaskMenu } from '../flows/taskMenu';
 import { useTask } from '../hooks/useTask';
 import { useProfile } from '../store/profile';
 
@@ -28,7 +29,7 @@ export function TaskScreen({ route, navigation }) {
     );
   }
 
-  const menu = hasTaskMenu(me) && (
+  const menu = isLeader(me) && (
     <IconButton
       icon="more-vertical"
       label="More actions"

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isInBackground, onLeave } from '../platform/appPresence';
+import { stopAll } from '../platform/stopAll';
 import { useCache } from './cache';
 import { snapshotOf } from './cacheSnapshot';
 import { useDrafts } from './drafts';
@@ -57,12 +58,11 @@ export function keepDeviceCopy(account) {
     if (isInBackground()) saveChanged();
   }
 
-  const stops = [
+  return stopAll([
     ...PARTS.map((part) => part.store.subscribe(() => noteChange(part))),
     onLeave(saveChanged),
     () => clearTimeout(timer),
-  ];
-  return () => stops.forEach((stop) => stop());
+  ]);
 }
 
 export const wipeDeviceCopy = (account) =>

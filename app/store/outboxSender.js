@@ -1,6 +1,7 @@
 import { postEvent } from '../api/tasks';
 import { explainRefusal } from '../format/refusals';
 import { onReturn } from '../platform/appPresence';
+import { stopAll } from '../platform/stopAll';
 import { restoreDraft } from './drafts';
 import { onReconnect } from './network';
 import { showProblem } from './notices';
@@ -74,13 +75,13 @@ export function sendOutbox() {
 
 /** Keeps the outbox of `account` moving, until the returned function is called. */
 export function keepSending(account) {
-  const stops = [
+  const stop = stopAll([
     useOutbox.subscribe(sendOutbox),
     onReconnect(sendOutbox),
     onReturn(() => adoptStoredEdits(account)),
     () => clearTimeout(retryTimer),
-  ];
+  ]);
   retryDelay = FIRST_RETRY_MS;
   sendOutbox();
-  return () => stops.forEach((stop) => stop());
+  return stop;
 }

@@ -3,6 +3,7 @@ import { postSignIn, postSignOut } from '../api/account';
 import { connect } from '../api/client';
 import { identifyUser } from '../crashReports/crashReports';
 import { onLeave } from '../platform/appPresence';
+import { stopAll } from '../platform/stopAll';
 import { recallServer, rememberServer } from '../platform/serverAddress';
 import { pushChannel } from '../push/pushChannel';
 import { resetAccountStores } from './accountStore';
@@ -40,22 +41,22 @@ function begin(login) {
   connect({ server, token, onReachable: setOnline, onRejected: end });
   identifyUser(userId);
   pushChannel.register(userId);
-  const stops = [
+  const stop = stopAll([
     watchNetwork(server),
     keepDeviceCopy(account),
     keepSending(account),
     onLeave(endEveryUndo),
-  ];
-  active = { login, stops };
+  ]);
+  active = { login, stop };
   useSession.setState({ ready: true, server, account, wasDisabled: false });
 }
 
 // The stored outbox stays: it is sent when the same person signs in again.
 async function end(error) {
   if (!active) return;
-  const { login, stops } = active;
+  const { login, stop } = active;
   active = null;
-  stops.forEach((stop) => stop());
+  stop();
   connect({ server: login.server });
   identifyUser(null);
   hideNotice();

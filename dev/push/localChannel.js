@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { putDevice, readNotifications } from '../../app/api/notifications';
 import { onLeave, onReturn } from '../../app/platform/appPresence';
+import { stopAll } from '../../app/platform/stopAll';
 import { claimReminder, scheduleReminders } from './reminders';
 import * as tray from './tray';
 
@@ -68,8 +69,7 @@ export const pushChannel = {
     }
 
     const timer = setInterval(run, POLL_MS);
-    const stops = [onReturn(run), onLeave(run), () => clearInterval(timer)];
-    stopPolling = () => stops.forEach((stop) => stop());
+    stopPolling = stopAll([onReturn(run), onLeave(run), () => clearInterval(timer)]);
     run();
   },
 

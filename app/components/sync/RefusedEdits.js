@@ -1,5 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 import { phraseOf } from '../../format/events';
+import { refusalText } from '../../format/refusals';
 import { useShownTask } from '../../hooks/useShownTask';
 import { removeEdits, useOutbox } from '../../store/outbox';
 import { useMe } from '../../store/profile';
@@ -24,7 +25,7 @@ function RefusedCard({ edits, onOpen }) {
       <Text variant="strong" numberOfLines={2}>
         {taskTitle}
       </Text>
-      <Text variant="meta">{`${refusal.message} ${refusal.detail}`.trim()}</Text>
+      <Text variant="meta">{refusalText(refusal)}</Text>
       {edits.map(({ id, action, event }) => (
         <Text key={id} selectable variant="label">
           You {phraseOf({ ...event, action })}

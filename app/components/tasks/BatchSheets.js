@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { countOf } from '../../../rules/text.js';
-import { explainRefusal } from '../../format/refusals';
+import { explainRefusal, refusalText } from '../../format/refusals';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { FILL } from '../ui/Layout';
@@ -22,10 +22,9 @@ export function BatchProgressSheet({ progress, total, onAnswer }) {
 }
 
 function Failure({ task, error }) {
-  const { message, detail } = explainRefusal(error);
   return (
     <Callout hue="red" icon="alert-circle" title={task.title}>
-      <Text variant="meta">{`${message} ${detail}`.trim()}</Text>
+      <Text variant="meta">{refusalText(explainRefusal(error))}</Text>
     </Callout>
   );
 }
