@@ -12,7 +12,7 @@ import { enforce, forbidden, refusedField } from '../errors.js';
 import { announceAssignment, announceEdit, announceMove } from '../notifications/announce.js';
 import { readOrg } from '../org/service.js';
 import { findColleague, findPerson } from '../people/store.js';
-import { changesTo, isEmpty, newId } from '../records.js';
+import { changesTo, idAt, isEmpty } from '../records.js';
 import { appendEvents, editEvents, valuesOf, withEvents } from './events.js';
 import { eraseTask, findOpenTasks, insertTask, requireTask } from './store.js';
 import { answerFor, answerIfRepeated, requireVersion, saveVersion } from './writes.js';
@@ -49,7 +49,7 @@ export async function createTask(context, { requestId, ...fields }) {
   const task = {
     ...fields,
     ...(await assignmentTo(context, fields.assigneeId)),
-    id: newId(),
+    id: idAt(now),
     orgId: actor.orgId,
     status: 'todo',
     progress: 0,
