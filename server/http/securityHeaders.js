@@ -29,6 +29,10 @@ export function sendSecurityHeaders(app) {
     crossOriginOpenerPolicy: isHttps,
     originAgentCluster: isHttps,
     xFrameOptions: { action: 'deny' },
+    // Only Internet Explorer and Flash read these.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   });
 
   // Ahead of Fastify, which answers an unreadable address without running any hook.
