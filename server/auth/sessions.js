@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { sql } from 'kysely';
 import { MESSAGES } from '../../rules/messages.js';
+import { precompiled } from '../db/precompiled.js';
 import { ApiError, unauthorized } from '../errors.js';
 import { markSeen } from './accounts.js';
 import { digest } from './secrets.js';
@@ -28,15 +29,18 @@ export async function startSession({ db, now }, userId) {
   return token;
 }
 
-/** The live session of `token`, with its person as they are right now, or null. */
-export async function findSession(db, token, now) {
-  const { rows } = await sql`
-    select "tokenHash", "signedInAt", "lastUsedAt", id, "orgId", email, name, role, active
+const selectSession = precompiled(
+  ({ tokenHash, oldestUse }) => sql`
+    select "signedInAt", "lastUsedAt", id, "orgId", email, name, role, active
     from all_sessions join all_users on id = "userId"
-    where "tokenHash" = ${digest(token)} and "lastUsedAt" > ${now - IDLE_LIFETIME_MS}
-  `.execute(db);
-  if (rows.length === 0) return null;
-  const { tokenHash, signedInAt, lastUsedAt, ...actor } = rows[0];
+    where "tokenHash" = ${tokenHash} and "lastUsedAt" > ${oldestUse}`
+);
+
+/** The live session with this `tokenHash`, with its person as they are right now, or null. */
+export async function findSession(db, tokenHash, now) {
+  const [row] = await selectSession(db, { tokenHash, oldestUse: now - IDLE_LIFETIME_MS });
+  if (!row) return null;
+  const { signedInAt, lastUsedAt, ...actor } = row;
   return { tokenHash, signedInAt, lastUsedAt, actor };
 }
 

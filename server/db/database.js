@@ -9,7 +9,7 @@ export async function openDatabase({ databaseUrl, sqliteFile }, { migrate = fals
   const engine = databaseUrl
     ? postgresEngine(databaseUrl)
     : sqliteEngine(sqliteFile, { create: migrate });
-  const { db, location, read, write, isUnavailable } = engine;
+  const { db, location, lookUp, read, write, isUnavailable } = engine;
 
   try {
     await (migrate ? migrateToLatest(engine) : requireLatest(engine));
@@ -25,6 +25,8 @@ export async function openDatabase({ databaseUrl, sqliteFile }, { migrate = fals
     location,
     /** For single statements. The scoped views are empty here. */
     withoutActor: db,
+    /** `lookUp(work)` runs `work(db)`, which is one read with no actor, in the cheapest way. */
+    lookUp,
     /** `read(actorId, work)` runs `work(db)` on one snapshot, with the views scoped to the actor. */
     read,
     /** `write(actorId, work)` does so as the only writer, and commits unless `work` throws. */

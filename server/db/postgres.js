@@ -77,6 +77,7 @@ export function postgresEngine(url) {
   return {
     db,
     location: withoutSecrets(url),
+    lookUp: (work) => work(db),
     read: runIn(snapshot, []),
     write: runIn(latest, [DROP_IF_SILENT, WRITER_LOCK]),
     isUnavailable,

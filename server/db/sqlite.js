@@ -18,12 +18,14 @@ function connect(file, create) {
     createPrivateFile(file);
   }
   const connection = new Database(file);
+  // A write changes a little of many pages, and each is logged whole. Only a new file takes this.
+  connection.pragma('page_size = 2048');
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   // Else the undo log of a write spills into a new temporary file.
   connection.pragma('temp_store = MEMORY');
-  // Copying the log back every 40 MB, not every 4, writes a busy page once instead of many times.
+  // Copying the log back a tenth as often as usual writes a busy page once instead of many times.
   connection.pragma('wal_autocheckpoint = 10000');
   return connection;
 }
@@ -90,6 +92,7 @@ export function sqliteEngine(file, { create }) {
   return {
     db,
     location: file,
+    lookUp: read,
     read: (actorId, work) => read(actingAs(actorId, work)),
     write: (actorId, work) => write(actingAs(actorId, work)),
     isUnavailable: (error) => UNAVAILABLE_CODES.test(error.code),

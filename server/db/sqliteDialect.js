@@ -38,7 +38,8 @@ function withStatementCache(connection) {
   const statements = new LRUCache({
     maxSize: CACHED_CHARACTERS,
     sizeCalculation: (statement, text) => text.length,
-    memoMethod: (text) => withBooleans(connection.prepare(text)),
+    // Precompiled statements number their parameters, each once and in order.
+    memoMethod: (text) => withBooleans(connection.prepare(text.replace(/\$\d+/g, '?'))),
   });
   return {
     prepare: (text) => statements.memo(text),

@@ -1,4 +1,5 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import { digest } from '../auth/secrets.js';
 import { findSession, keepAlive, requireActive } from '../auth/sessions.js';
 import { rateLimited } from '../errors.js';
 
@@ -13,7 +14,7 @@ async function identify(request) {
   const { database, clock } = request.server;
   const token = bearerToken(request);
   if (token && !isPublic(request)) {
-    request.session = await findSession(database.withoutActor, token, clock.now());
+    request.session = await database.lookUp((db) => findSession(db, digest(token), clock.now()));
   }
 }
 
@@ -32,7 +33,7 @@ function write(service, ...input) {
   return database.write(this.session.actor.id, async (db) => {
     const now = clock.now();
     // The writer before this one may have demoted, disabled or signed out the caller.
-    const { actor } = requireActive(await findSession(db, bearerToken(this), now));
+    const { actor } = requireActive(await findSession(db, this.session.tokenHash, now));
     return service({ db, actor, now }, ...input);
   });
 }
@@ -49,6 +50,12 @@ export async function guardRoutes(api) {
     timeWindow: '1 minute',
     keyGenerator: (request) => request.session?.actor.id ?? clientAddress(request),
     allowList: (request) => request.routeOptions.config.unmetered,
+    // Retry-After on a refusal is all that a client needs.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     errorResponseBuilder: (request, { ttl }) => rateLimited(ttl),
   });
 

@@ -1,5 +1,6 @@
 import { canSeeTask } from '../../rules/taskAccess.js';
 import { FIELD_LABELS } from '../../rules/tasks.js';
+import { inserterFor } from '../db/precompiled.js';
 import { findColleague } from '../people/store.js';
 
 // Starting and resuming work are not news.
@@ -13,16 +14,15 @@ const NEWS_BY_MOVE = {
 
 const inWords = new Intl.ListFormat('en');
 
+const insertNotification = inserterFor('sent_notifications');
+
 /** Tells the person in the task's `to` field, if they did not do it themselves and want to hear. */
 async function notify({ db, actor, now }, task, { type, to = 'assigneeId', body }) {
   const { id: taskId, title, [to]: userId } = task;
   if (userId === actor.id) return;
   const recipient = await findColleague(db, userId);
   if (!recipient.active || !recipient.notificationsEnabled || !canSeeTask(recipient, task)) return;
-  await db
-    .insertInto('sent_notifications')
-    .values({ userId, senderId: actor.id, taskId, type, title, body, at: now })
-    .execute();
+  await insertNotification(db, { userId, senderId: actor.id, taskId, type, title, body, at: now });
 }
 
 export function announceAssignment(context, task) {

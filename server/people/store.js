@@ -3,6 +3,7 @@ import { id, verbatim } from '../../rules/schemas/fields.js';
 import { foldText } from '../../rules/text.js';
 import { allOf, contains } from '../db/conditions.js';
 import { onePage, toPage } from '../db/paging.js';
+import { finder } from '../db/precompiled.js';
 import { forbidden, notFound } from '../errors.js';
 import { newId } from '../records.js';
 
@@ -29,12 +30,12 @@ export const newPersonRow = (fields, now) => ({
 });
 
 /** A person in the actor's scope, or undefined. */
-export const findPerson = (db, personId) =>
-  selectPeople(db).where('id', '=', personId).executeTakeFirst();
+export const findPerson = finder((personId, db) => selectPeople(db).where('id', '=', personId));
 
 /** The little that anyone may know of a colleague, or undefined. */
-export const findColleague = (db, personId) =>
-  db.selectFrom('directory').selectAll().where('id', '=', personId).executeTakeFirst();
+export const findColleague = finder((personId, db) =>
+  db.selectFrom('directory').selectAll().where('id', '=', personId)
+);
 
 export async function requirePerson(db, personId) {
   const person = await findPerson(db, personId);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { MOVES } from '../../rules/transitions.js';
 import { isOneOf } from '../db/conditions.js';
+import { finder, inserterFor, precompiled } from '../db/precompiled.js';
 import { nameOf } from '../people/store.js';
 
 const PEOPLE_FIELDS = ['assigneeId', 'managerId'];
@@ -22,34 +23,36 @@ export const editEvents = (task, changes) =>
     ...valuesOf(task, field, value),
   }));
 
-export const appendEvents = ({ db, actor }, events, { taskId, at, requestId }) =>
-  db
-    .insertInto('task_events')
-    .values(events.map((event) => ({ ...event, taskId, actorId: actor.id, at, requestId })))
-    .execute();
+const insertEvent = inserterFor('task_events');
+
+export async function appendEvents({ db, actor }, events, { taskId, at, requestId }) {
+  for (const event of events) {
+    await insertEvent(db, { taskId, actorId: actor.id, at, requestId, ...event });
+  }
+}
 
 const nameIfPerson = (column) =>
   sql`case when ${isOneOf('field', PEOPLE_FIELDS)} then ${nameOf(column)} end`;
 
-const NAMES = sql`${nameOf('actorId')} as "actorName",
-  ${nameIfPerson('fromValue')} as "fromName", ${nameIfPerson('toValue')} as "toName"`;
+const selectEvents = precompiled(
+  ({ taskId, readerId }) => sql`
+    select id, "taskId", "actorId", type, field, "fromValue", "toValue", text, at,
+      ${nameOf('actorId')} as "actorName",
+      ${nameIfPerson('fromValue')} as "fromName", ${nameIfPerson('toValue')} as "toName",
+      case when "actorId" = ${readerId} then "requestId" end as "requestId"
+    from task_events where "taskId" = ${taskId} order by id`
+);
 
+/** Adds `events` to a task that was just read. */
 export async function withEvents({ db, actor }, task) {
-  const { rows: events } = await sql`
-    select id, "taskId", "actorId", type, field, "fromValue", "toValue", text, at, ${NAMES},
-      case when "actorId" = ${actor.id} then "requestId" end as "requestId"
-    from task_events where "taskId" = ${task.id} order by id
-  `.execute(db);
-  return { ...task, events };
+  task.events = await selectEvents(db, { taskId: task.id, readerId: actor.id });
+  return task;
 }
 
 /** An event of the actor's earlier write with this `requestId`, or undefined. */
-export const findAppliedRequest = (db, requestId) =>
-  db
-    .selectFrom('applied_requests')
-    .selectAll()
-    .where('requestId', '=', requestId)
-    .executeTakeFirst();
+export const findAppliedRequest = finder((requestId, db) =>
+  db.selectFrom('applied_requests').selectAll().where('requestId', '=', requestId)
+);
 
 export async function listReopenReasons({ db, actor }) {
   const reasons = await db

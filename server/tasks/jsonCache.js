@@ -7,13 +7,14 @@ import { findTasks } from './store.js';
 // About 7,000 ordinary tasks.
 const MOST_BYTES = 5_000_000;
 
-const DIRECTORY_VERSION = sql`select version from directory_version`;
+/**
+ * A task's id, followed by all that can change its JSON: a reminder and a colleague's new name leave
+ * `updatedAt` alone. It is one text because fetching a value costs more than finding its row.
+ */
+export const STAMP = sql`id || ' ' || "updatedAt" || ' ' || "reminderSent"
+  || (select ' ' || version from directory_version)`;
 
-/** A reminder and a new name change a task's JSON, but leave its `updatedAt` alone. */
-const isCurrent = (entry, task, directory) =>
-  entry?.updatedAt === task.updatedAt &&
-  entry.reminderSent === task.reminderSent &&
-  entry.directoryVersion === directory.version;
+const idIn = (stamp) => stamp.slice(0, stamp.indexOf(' '));
 
 /**
  * Lists are polled, and nearly every task in one is as it was the last time, so the JSON of each is
@@ -26,24 +27,19 @@ export function createTaskJsonCache() {
   // Unlike a small Buffer, its result does not keep a whole shared pool alive.
   const utf8 = new TextEncoder();
 
-  /** The JSON, as bytes, of each `{ id, updatedAt, reminderSent }` found in this transaction. */
-  async function read(db, found) {
-    const [directory] = (await DIRECTORY_VERSION.execute(db)).rows;
-    const jsonById = new Map();
-    const missing = [];
+  function keep(stamp, task) {
+    const { id, dueAt, priorityRank, submissionRank } = task;
+    const entry = { json: utf8.encode(stringify(task)), id, dueAt, priorityRank, submissionRank };
+    entries.set(stamp, entry);
+    return entry;
+  }
 
-    for (const task of found) {
-      const entry = entries.get(task.id);
-      if (isCurrent(entry, task, directory)) jsonById.set(task.id, entry.json);
-      else missing.push(task.id);
-    }
-    for (const task of await findTasks(db, missing)) {
-      const json = utf8.encode(stringify(task));
-      const { updatedAt, reminderSent } = task;
-      entries.set(task.id, { updatedAt, reminderSent, directoryVersion: directory.version, json });
-      jsonById.set(task.id, json);
-    }
-    return found.map(({ id }) => jsonById.get(id));
+  /** For each STAMP found in this transaction, the task's `json` as bytes, and its sort keys. */
+  async function read(db, stamps) {
+    const kept = stamps.map((stamp) => entries.get(stamp));
+    const missing = stamps.filter((_, index) => !kept[index]);
+    const tasks = new Map((await findTasks(db, missing.map(idIn))).map((task) => [task.id, task]));
+    return stamps.map((stamp, index) => kept[index] ?? keep(stamp, tasks.get(idIn(stamp))));
   }
 
   return { read };

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { id } from '../../rules/schemas/fields.js';
 import { columnsOf, isAfterCursor, rowLimit, toPage } from '../db/paging.js';
 import { passesApartFromStatus, possibleStatuses } from './filters.js';
+import { STAMP } from './jsonCache.js';
 
 const BY_DUE = { dueAt: z.int(), id: id() };
 
@@ -13,7 +14,7 @@ const ORDERS = {
 };
 
 /**
- * Finds a page's ids and versions in an index alone. The index holds each status as a run that is
+ * Finds the stamps of a page's tasks in an index alone. The index holds each status as a run that is
  * already in order, so the database merges the runs and stops when the page is full.
  */
 async function findPage(context, query, order) {
@@ -31,14 +32,17 @@ async function findPage(context, query, order) {
     with matching as not materialized (
       select * from tasks where ${passesApartFromStatus(context, query)}
     )
-    ${sql.join(runs, sql` union all `)} order by ${keys} limit ${rowLimit(query)}
+    select ${STAMP} as stamp from (
+      ${sql.join(runs, sql` union all `)} order by ${keys} limit ${rowLimit(query)}
+    ) page order by ${keys}
   `.execute(context.db);
-  return rows;
+  return rows.map(({ stamp }) => stamp);
 }
 
 /** A page whose items are the JSON of each task. */
 export async function listTasks(context, query, jsonCache) {
   const order = ORDERS[query.sort];
-  const { items, nextCursor } = toPage(await findPage(context, query, order), order, query);
-  return { items: await jsonCache.read(context.db, items), nextCursor };
+  const tasks = await jsonCache.read(context.db, await findPage(context, query, order));
+  const { items, nextCursor } = toPage(tasks, order, query);
+  return { items: items.map(({ json }) => json), nextCursor };
 }

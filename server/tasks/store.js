@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { OPEN_STATUSES, PRIORITIES } from '../../rules/tasks.js';
 import { foldText } from '../../rules/text.js';
 import { isOneOf } from '../db/conditions.js';
+import { finder, inserterFor, precompiled } from '../db/precompiled.js';
 import { forbidden, notFound } from '../errors.js';
 
 export const END_OF_TIME = Number.MAX_SAFE_INTEGER;
@@ -16,23 +17,25 @@ export const toColumns = (fields) => ({
   ...('submittedAt' in fields && { submissionRank: fields.submittedAt ?? END_OF_TIME }),
 });
 
+const withNames = (condition) => sql`
+  select tasks.*, assignee.name as "assigneeName", assignee.active as "assigneeActive",
+    creator.name as "creatorName"
+  from tasks
+  join directory assignee on assignee.id = "assigneeId"
+  join directory creator on creator.id = "createdBy"
+  where ${condition}`;
+
+const findTask = finder((id) => withNames(sql`tasks.id = ${id}`));
+
 /** Those of the tasks that are in the actor's scope, with the names of their people. */
 export async function findTasks(db, ids) {
   if (ids.length === 0) return [];
-  const { rows } = await sql`
-    select tasks.*, assignee.name as "assigneeName", assignee.active as "assigneeActive",
-      creator.name as "creatorName"
-    from tasks
-    join directory assignee on assignee.id = "assigneeId"
-    join directory creator on creator.id = "createdBy"
-    where tasks.id in (${sql.join(ids)})
-  `.execute(db);
-  return rows;
+  return (await withNames(sql`tasks.id in (${sql.join(ids)})`).execute(db)).rows;
 }
 
 /** A task in the actor's scope. Throws 403 for someone else's, and 404 for one that is gone. */
 export async function requireTask(db, id) {
-  const [task] = await findTasks(db, [id]);
+  const task = await findTask(db, id);
   if (task) return task;
   const exists = await db
     .selectFrom('task_ids')
@@ -51,10 +54,16 @@ export const findOpenTasks = (db, match) =>
     .where(isOneOf('status', OPEN_STATUSES))
     .execute();
 
-export const insertTask = (db, task) => db.insertInto('tasks').values(toColumns(task)).execute();
+const insertRow = inserterFor('tasks');
 
-export const saveTask = (db, id, changes) =>
-  db.updateTable('tasks').set(toColumns(changes)).where('id', '=', id).execute();
+export const insertTask = (db, task) => insertRow(db, toColumns(task));
+
+const updateRow = precompiled(({ id, ...columns }, db) =>
+  db.updateTable('tasks').set(columns).where('id', '=', id)
+);
+
+/** Sets the other fields of the task with this `id`. */
+export const saveTask = (db, fields) => updateRow(db, toColumns(fields));
 
 /** Its events and notifications go with it. */
 export const eraseTask = (db, id) => db.deleteFrom('tasks').where('id', '=', id).execute();

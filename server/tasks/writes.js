@@ -9,7 +9,8 @@ import { requireTask, saveTask } from './store.js';
 /** The task as it now is, with the version that the caller's own write produced. */
 export async function answerFor(context, taskId, appliedAt) {
   const task = await requireTask(context.db, taskId);
-  return withEvents(context, { ...task, appliedAt });
+  task.appliedAt = appliedAt;
+  return withEvents(context, task);
 }
 
 /**
@@ -35,7 +36,7 @@ export async function requireVersion(context, task, updatedAt) {
 export async function saveVersion(context, task, { changes, events, requestId }) {
   // Grows even within one millisecond, or when the clock is set back.
   const updatedAt = Math.max(context.now, task.updatedAt + 1);
-  await saveTask(context.db, task.id, { ...changes, updatedAt });
+  await saveTask(context.db, { id: task.id, updatedAt, ...changes });
   await appendEvents(context, events, { taskId: task.id, at: updatedAt, requestId });
   return updatedAt;
 }
