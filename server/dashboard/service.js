@@ -8,27 +8,18 @@ import { tasksMatching } from '../tasks/filters.js';
 
 const TEAM = { team: true };
 
-const totalOf = (rows, column) => rows.reduce((total, row) => total + row[column], 0);
-
-/** Each assignee's overdue tasks, and how many of those were `missed` at `since` or later. */
-const countOverdue = (context, since) =>
-  tasksMatching(context, { ...TEAM, overdue: true })
-    .select([
-      'assigneeId',
-      sql`count(*)`.as('overdue'),
-      sql`count(*) filter (where "dueAt" >= ${since})`.as('missed'),
-    ])
-    .groupBy('assigneeId')
-    .execute();
-
 function listAssignees(context) {
   const workloads = talliesMatching(context, TEAM)
     .select(['assigneeId', tasksIn(OPEN_STATUSES).as('open'), tasksIn(['done']).as('done')])
     .groupBy('assigneeId');
+  const arrears = tasksMatching(context, { ...TEAM, overdue: true })
+    .select(['assigneeId', sql`count(*)`.as('overdue')])
+    .groupBy('assigneeId');
   return context.db
     .selectFrom(workloads.as('workload'))
     .innerJoin('directory', 'directory.id', 'workload.assigneeId')
-    .select(['id', 'name', 'active', 'open', 'done'])
+    .leftJoin(arrears.as('arrears'), 'arrears.assigneeId', 'workload.assigneeId')
+    .select(['id', 'name', 'active', 'open', 'done', sql`coalesce(overdue, 0)`.as('overdue')])
     .orderBy(sql`"foldedName", id`)
     .execute();
 }
@@ -36,17 +27,16 @@ function listAssignees(context) {
 export async function readDashboard(context) {
   if (!isLeader(context.actor)) throw forbidden();
   const since = context.now - COMPLETION_WINDOW_DAYS * millisecondsInDay;
-  const late = await countOverdue(context, since);
-  const overdueById = new Map(late.map(({ assigneeId, overdue }) => [assigneeId, overdue]));
+  const dueSince = { dueFrom: since, dueTo: context.now };
   const assignees = await listAssignees(context);
 
   return {
     counts: await countByStatus(context, TEAM),
-    overdue: totalOf(late, 'overdue'),
+    overdue: assignees.reduce((total, { overdue }) => total + overdue, 0),
     completionRate: completionRate({
       completed: await countMatching(context, { ...TEAM, completedFrom: since }),
-      missed: totalOf(late, 'missed'),
+      missed: await countMatching(context, { ...TEAM, ...dueSince, overdue: true }),
     }),
-    assignees: assignees.map((person) => ({ ...person, overdue: overdueById.get(person.id) ?? 0 })),
+    assignees,
   };
 }
