@@ -11,6 +11,9 @@ export function allOf(...conditions) {
 export const isOneOf = (column, constants) =>
   sql`${sql.ref(column)} in (${sql.join(constants.map((constant) => sql.lit(constant)))})`;
 
+export const isAmong = (column, values) =>
+  values.length > 0 ? sql`${sql.ref(column)} in (${sql.join(values)})` : sql`false`;
+
 /** Whether a column of folded text holds what someone typed, `%` and `_` included. */
 export function contains(column, typed) {
   const escaped = foldText(typed).replace(/[!%_]/g, '!$&');

@@ -2,12 +2,14 @@ import { DEFAULT_MIGRATION_TABLE, Migrator } from 'kysely';
 import { createTables } from './migrations/001Tables.js';
 import { createScopedViews } from './migrations/002ScopedViews.js';
 import { createTaskTallies } from './migrations/003TaskTallies.js';
+import { createTitleIndex } from './migrations/004TitleIndex.js';
 
 // A released migration never changes. Each takes a transaction and the engine's own DDL.
 const MIGRATIONS = {
   '001-tables': createTables,
   '002-scoped-views': createScopedViews,
   '003-task-tallies': createTaskTallies,
+  '004-title-index': createTitleIndex,
 };
 
 async function appliedMigrations(db) {

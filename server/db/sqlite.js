@@ -18,15 +18,13 @@ function connect(file, create) {
     createPrivateFile(file);
   }
   const connection = new Database(file);
-  // A write changes a little of many pages, and each is logged whole. Only a new file takes this.
-  connection.pragma('page_size = 2048');
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   // Else the undo log of a write spills into a new temporary file.
   connection.pragma('temp_store = MEMORY');
-  // Copying the log back a tenth as often as usual writes a busy page once instead of many times.
-  connection.pragma('wal_autocheckpoint = 10000');
+  // Copying the log back every 100 MB, not every 4, writes a busy page once instead of many times.
+  connection.pragma('wal_autocheckpoint = 25000');
   return connection;
 }
 
@@ -100,6 +98,7 @@ export function sqliteEngine(file, { create }) {
       key: 'text',
       serialPrimaryKey: 'integer primary key autoincrement',
       functions: [],
+      hasFts5: true,
       writableView,
       afterEachRow,
       assumeStatistics,

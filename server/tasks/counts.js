@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { OPEN_STATUSES, STATUSES } from '../../rules/tasks.js';
 import { allOf } from '../db/conditions.js';
 import { detailConditions, peopleConditions, possibleStatuses, tasksMatching } from './filters.js';
+import { narrowSearch } from './search.js';
 
 /** The tallies of the people that `filters` select. */
 export const talliesMatching = (context, filters) =>
@@ -36,7 +37,8 @@ export const countMatching = async (context, filters) =>
   sumOf(await countByStatus(context, filters), STATUSES);
 
 /** The length of a list, and of those behind its Open, To review, Overdue and Blocked pills. */
-export async function countTasks(context, filters) {
+export async function countTasks(context, query) {
+  const filters = await narrowSearch(context, query);
   const { status = STATUSES, overdue, completedFrom, ...shared } = filters;
   // A list that differs from the pills only by status is counted in the same pass.
   const isByStatus = !overdue && completedFrom === undefined;

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { OPEN_STATUSES, STATUSES } from '../../rules/tasks.js';
-import { allOf, contains, isOneOf } from '../db/conditions.js';
+import { allOf, contains, isAmong, isOneOf } from '../db/conditions.js';
 import { END_OF_TIME, priorityRank } from './store.js';
 
 /** The views already guard this. Saying it again lets the planner pick the role's index. */
@@ -42,6 +42,7 @@ export const detailConditions = ({ now }, filters) => [
   isWithin('updatedAt', filters.updatedFrom ?? filters.completedFrom),
   isWithin('completedAt', filters.completedFrom),
   filters.q && contains('foldedTitle', filters.q),
+  filters.candidateIds && isAmong('id', filters.candidateIds),
 ];
 
 export const passesApartFromStatus = (context, filters) =>

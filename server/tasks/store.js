@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { OPEN_STATUSES, PRIORITIES } from '../../rules/tasks.js';
 import { foldText } from '../../rules/text.js';
-import { isOneOf } from '../db/conditions.js';
+import { isAmong, isOneOf } from '../db/conditions.js';
 import { finder, inserterFor, precompiled } from '../db/precompiled.js';
 import { forbidden, notFound } from '../errors.js';
 
@@ -30,7 +30,7 @@ const findTask = finder((id) => withNames(sql`tasks.id = ${id}`));
 /** Those of the tasks that are in the actor's scope, with the names of their people. */
 export async function findTasks(db, ids) {
   if (ids.length === 0) return [];
-  return (await withNames(sql`tasks.id in (${sql.join(ids)})`).execute(db)).rows;
+  return (await withNames(isAmong('tasks.id', ids)).execute(db)).rows;
 }
 
 /** A task in the actor's scope. Throws 403 for someone else's, and 404 for one that is gone. */

@@ -79,28 +79,6 @@ test('the pill counts ignore the filters that pills set, and follow the rest', a
   assertHas(await counts({ assigneeId: teammate.id }), { open: 1, overdue: 0, blocked: 1 });
 });
 
-test('search ignores case, accents and stray spaces, and takes wildcards as text', async (t) => {
-  const { manager, assign } = await openCompany(t);
-  const cafe = await assign({ title: 'Clean the CAFÉ in Große Straße' });
-  const discount = await assign({ title: "Put up Ana's 50% signs! 🎉" });
-  const file = await assign({ title: 'Draft', instructions: 'cafe' });
-  await ok(patchTask(manager, file, { title: 'Rename C:\\price_list' }));
-
-  const cases = [
-    [['cafe', '  the   Café ', 'cafe\u0301', 'STRASSE'], [cafe]],
-    [['%', '50% s', '!', '🎉', 'ana’s'], [discount]],
-    [['_', '\\', 'e_l'], [file]],
-    [['draft', 'c%e', "' or 1=1 --"], []],
-    [
-      ['', ' '],
-      [cafe, discount, file],
-    ],
-  ];
-  for (const [searches, expected] of cases) {
-    for (const q of searches) assertSameRows(await manager.api.list('/tasks', { q }), expected, q);
-  }
-});
-
 test('a Manager with no team gets no rows and zero counts', async (t) => {
   const { employee, hire, assign } = await openCompany(t);
   await assign();

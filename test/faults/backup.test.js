@@ -25,7 +25,7 @@ import { assertHoldsWrites, writeDuring } from './support/workload.js';
 const ENGINES = new Set(['sqlite', DEFAULT_ENGINE]);
 
 const SHORT_LIVED_TABLES = ['all_attempts', 'all_setup_codes', 'all_sign_in_codes'];
-const DERIVED_TABLES = ['all_directory_version', 'all_task_tallies'];
+const DERIVED_TABLE = /^all_(directory_version|task_tallies|titles|title_trigrams\w*)$/;
 
 /** Every column of every copied table, the derived ones included. */
 const copiedRowsIn = (env) =>
@@ -39,11 +39,11 @@ const copiedRowsIn = (env) =>
 
 test('each table is either in a backup or known to be left out', async (t) => {
   const { database } = await openServer(t);
-  const tables = await database.withoutActor.introspection.getTables();
+  const names = (await database.withoutActor.introspection.getTables()).map(({ name }) => name);
 
   assert.deepEqual(
-    new Set(tables.map(({ name }) => name).filter((name) => name.startsWith('all_'))),
-    new Set([...TABLES.map(({ baseTable }) => baseTable), ...SHORT_LIVED_TABLES, ...DERIVED_TABLES])
+    new Set(names.filter((name) => name.startsWith('all_') && !DERIVED_TABLE.test(name))),
+    new Set([...TABLES.map(({ baseTable }) => baseTable), ...SHORT_LIVED_TABLES])
   );
 });
 

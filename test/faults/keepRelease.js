@@ -16,8 +16,8 @@ await mkdir(folder, { recursive: true });
 
 const server = await startServerProcess({ engine: 'sqlite' });
 try {
-  await fillWithSampleWork(server);
-  const lines = (await readRecords(server)).map((record) => `${JSON.stringify(record)}\n`);
+  const { admin } = await fillWithSampleWork(server);
+  const lines = (await readRecords(admin)).map((record) => `${JSON.stringify(record)}\n`);
   await writeFile(files.records, lines);
   await assertSucceeds(server.run('backup', files.backup));
   // A clean stop moves everything into the one file.

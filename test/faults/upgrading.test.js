@@ -4,17 +4,21 @@ import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { parseSettings } from '../../server/settings.js';
-import { assertFails, assertHas, assertSucceeds } from '../support/assertions.js';
+import { assertFails, assertHas, assertSucceeds, idsOf } from '../support/assertions.js';
 import { DEFAULT_ENGINE } from '../support/postgres.js';
-import { filesOf, readRecords, RELEASES } from './support/releases.js';
+import { filesOf, readRecords, RELEASES, signInAsAdmin } from './support/releases.js';
 import { backUp, emptyStorage, restore, runSql, serve } from './support/servers.js';
 
-/** A later release may add fields, but must show all that the earlier one did. */
+/** A later release may add fields, but must show and find all that the earlier one did. */
 async function assertShowsRecords(server, file) {
   const expected = (await readFile(file, 'utf8')).trim().split('\n');
-  const actual = await readRecords(server);
+  const admin = await signInAsAdmin(server);
+  const actual = await readRecords(admin);
   assert.equal(actual.length, expected.length);
   for (const [index, line] of expected.entries()) assertHas(actual[index], JSON.parse(line));
+  for (const { id, title } of await admin.api.list('/tasks')) {
+    assert.ok(idsOf(await admin.api.list('/tasks', { q: title })).includes(id), title);
+  }
 }
 
 for (const version of await readdir(RELEASES)) {

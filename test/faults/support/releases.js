@@ -13,9 +13,11 @@ export const filesOf = (version) => ({
   records: path.join(RELEASES, version, 'records.jsonl'),
 });
 
+export const signInAsAdmin = (server) =>
+  signInAs(server, 'ada@example.com', { password: PASSWORD });
+
 /** The organization, people, tasks and events that the Admin of the sample work sees. */
-export async function readRecords(server) {
-  const admin = await signInAs(server, 'ada@example.com', { password: PASSWORD });
+export async function readRecords(admin) {
   const people = await admin.api.list('/users');
   const records = [
     await ok(admin.api.get('/org')),
