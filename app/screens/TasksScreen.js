@@ -6,7 +6,7 @@ import { NewTaskButton } from '../components/tasks/NewTaskButton';
 import { NoTasks } from '../components/tasks/NoTasks';
 import { SelectionBar } from '../components/tasks/SelectionBar';
 import { TaskRow } from '../components/tasks/TaskRow';
-import { Screen, SCREEN_LIST } from '../components/ui/Screen';
+import { EDITABLE_LIST, Screen, SCREEN_LIST } from '../components/ui/Screen';
 import { PullToRefresh, Unanswered } from '../components/ui/States';
 import { useSelection } from '../hooks/useSelection';
 import { useTaskList } from '../hooks/useTaskList';
@@ -45,7 +45,7 @@ export function TasksScreen() {
       }>
       <FlatList
         ref={list}
-        {...SCREEN_LIST}
+        {...(ids?.length > 0 ? EDITABLE_LIST : SCREEN_LIST)}
         {...touchHandlers}
         data={ids}
         keyExtractor={(id) => id}

@@ -16,6 +16,24 @@ import { Touchable } from '../ui/Touchable';
 import { RowFacts } from './RowFacts';
 import { StatusChip, UnsentChip } from './TaskChips';
 
+const Head = memo(function Head({ title, status, selected }) {
+  return (
+    <Row gap={10} style={styles.head}>
+      {selected !== undefined && (
+        <Icon
+          name={selected ? 'check-square' : 'square'}
+          size={22}
+          tone={selected ? 'accentIcon' : 'muted'}
+        />
+      )}
+      <Text variant="cardTitle" numberOfLines={2} style={FILL}>
+        {title}
+      </Text>
+      <StatusChip status={status} />
+    </Row>
+  );
+});
+
 function Flags({ task }) {
   const flags = [
     task.status === 'submitted' && <Chip key="review" label="Awaiting review" icon="eye" />,
@@ -48,19 +66,7 @@ export const TaskRow = memo(function TaskRow({ id, selected, onOpen, onToggle })
         style={styles.opener}
         onPress={() => (isSelecting ? onToggle(id) : onOpen(id))}
         onLongPress={onToggle && (() => onToggle(id))}>
-        <Row gap={10} style={styles.head}>
-          {isSelecting && (
-            <Icon
-              name={selected ? 'check-square' : 'square'}
-              size={22}
-              tone={selected ? 'accentIcon' : 'muted'}
-            />
-          )}
-          <Text variant="cardTitle" numberOfLines={2} style={FILL}>
-            {task.title}
-          </Text>
-          <StatusChip status={task.status} />
-        </Row>
+        <Head title={task.title} status={task.status} selected={selected} />
         <Flags task={task} />
         {!hasControls && <RowFacts task={task} />}
       </Touchable>

@@ -46,6 +46,8 @@ const styles = StyleSheet.create({
   content: { padding: GUTTER, paddingTop: 8, gap: GAP, flexGrow: 1 },
   // A gap would throw off a virtualized list's measurements, so its rows carry margins.
   listContent: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 96, flexGrow: 1 },
+  // In a flex column, a browser lays out every row again when one of them changes.
+  rows: Platform.select({ web: { display: 'block' }, default: {} }),
   overlay: {
     position: 'absolute',
     left: GUTTER,
@@ -71,4 +73,10 @@ export const SCREEN_LIST = {
   keyboardDismissMode: Platform.select({ native: 'on-drag' }),
   initialNumToRender: 8,
   windowSize: 5,
+};
+
+/** The same for a list whose rows change in place. It cannot centre an empty state. */
+export const EDITABLE_LIST = {
+  ...SCREEN_LIST,
+  contentContainerStyle: [styles.listContent, styles.rows],
 };
