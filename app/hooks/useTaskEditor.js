@@ -39,7 +39,7 @@ export function useTaskEditor({ existing, copied }) {
   // The version that the changes are made against. Polls do not move it; a conflict does.
   const [base, setBase] = useState(draft?.base ?? existing);
   const [conflict, setConflict] = useState(null);
-  const [requestId] = useState(newRequestId);
+  const [requestId] = useState(draft?.requestId ?? newRequestId);
 
   const [blank] = useState(() => newFields(copied));
   const untouched = base ? fieldsOf(base) : blank;
@@ -93,9 +93,9 @@ export function useTaskEditor({ existing, copied }) {
 
   // Leaving the editor clears the draft, so one is left only if the app was closed meanwhile.
   useEffect(() => {
-    saveDraft(draftId, 'editor', isDirty && { base, values });
+    saveDraft(draftId, 'editor', isDirty && { base, values, requestId });
     return () => saveDraft(draftId, 'editor', null);
-  }, [draftId, isDirty, base, values]);
+  }, [draftId, isDirty, base, values, requestId]);
 
   return { form, base, conflict, wasRestored: Boolean(draft) };
 }

@@ -1,7 +1,7 @@
 import { ok } from '../support/client';
 import { DAY, iso } from '../support/clock';
 import { patchTask } from '../support/company';
-import { loseSignal, regainSignal } from './phone/network';
+import { loseSignal, network, regainSignal } from './phone/network';
 import { notifications } from './phone/notifications';
 import { storage } from './phone/storage';
 import { fillIn, launchAs, restartApp, tap, waitForPoll, writeComment } from './support/person';
@@ -34,6 +34,23 @@ test('what was typed in the editor is back after the app was closed', async () =
   await tap('New task');
 
   expect(control('Title')).toHaveDisplayValue('Count the pallets');
+});
+
+test('a new task whose answer was lost is not made twice after a restart', async () => {
+  const { manager } = await serveCompany();
+  await launchAs(manager);
+  await tap('New task');
+  await fillIn({ Title: 'Count the pallets' });
+  await tap(/^Assignee/, /^Eli Navarro/);
+  network.fateOf = () => 'answer lost';
+  await tap('Save');
+
+  network.fateOf = () => 'answered';
+  await restartApp();
+  await tap('New task', 'Save');
+
+  expectToSee('Created by Maya Lindqvist');
+  expect(await manager.api.list('/tasks')).toHaveLength(1);
 });
 
 test('a task that is no longer theirs to see is taken off the phone', async () => {
