@@ -1,3 +1,4 @@
+import { startOfDay } from 'date-fns/startOfDay';
 import { useSyncExternalStore } from 'react';
 
 const TICK_MS = 5000;
@@ -16,3 +17,5 @@ function subscribe(listener) {
 
 /** A text, number or flag derived from the time. The caller renders again only when it changes. */
 export const useClock = (derive) => useSyncExternalStore(subscribe, () => derive(Date.now()));
+
+export const useToday = () => useClock((now) => startOfDay(now).getTime());

@@ -1,3 +1,6 @@
+import { addDays } from 'date-fns/addDays';
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import isEqual from 'fast-deep-equal';
 import { OPEN_STATUSES } from '../../rules/tasks.js';
 import { createAccountStore } from './accountStore';
@@ -36,8 +39,14 @@ export const showOnly = (filters) => setFilters({ ...DEFAULTS, ...ANY_STATE, ...
 export const viewOf = ({ status, overdue, completedFrom }) =>
   Object.keys(VIEWS).find((name) => isEqual(VIEWS[name], { status, overdue, completedFrom }));
 
+/** A due filter names its `first` and `last` day, or reaches `daysAhead` of whichever day it is. */
+const dueRange = ({ first, last, daysAhead }, today) => ({
+  dueFrom: startOfDay(first ?? today).toISOString(),
+  dueTo: endOfDay(last ?? addDays(today, daysAhead)).toISOString(),
+});
+
 /** `filters` as the query of GET /tasks. */
-export function paramsOf(filters, me) {
+export function paramsOf(filters, me, today) {
   const params = {
     status: filters.status.join(),
     overdue: filters.overdue,
@@ -47,8 +56,7 @@ export function paramsOf(filters, me) {
     assigneeId: filters.mine ? me.id : filters.assignee?.id,
     managerId: filters.team?.id,
     assigneeInactive: filters.assigneeInactive,
-    dueFrom: filters.due?.from,
-    dueTo: filters.due?.to,
+    ...(filters.due && dueRange(filters.due, today)),
     q: filters.search.trim(),
   };
   return Object.fromEntries(Object.entries(params).filter(([, value]) => value));

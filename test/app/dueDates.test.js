@@ -3,7 +3,7 @@ import { ok } from '../support/client';
 import { patchTask, postEvent, reloadTask } from '../support/company';
 import { androidDialog, pickOnTile } from './phone/datePicker';
 import { fillIn, launchAs, tap, waitForPoll } from './support/person';
-import { control, expectToSee } from './support/screen';
+import { control, expectNotToSee, expectToSee } from './support/screen';
 import { serveCompany } from './support/server';
 
 const MONDAY_19_00 = '2027-03-01T19:00:00.000Z';
@@ -65,6 +65,20 @@ test.each([
 
   await tap('Set anyway');
   expect(await savedDueAt()).toBe('2027-03-01T09:00:00.000Z');
+});
+
+test('the filter for tasks due today moves on at midnight', async () => {
+  const { task, assign } = await openListWithTaskDue(MONDAY_19_00);
+  await assign({ title: 'Sweep the yard', dueAt: '2027-03-02T19:00:00.000Z' });
+  await tap('Filters', 'Today', 'Close filters');
+  expectToSee(task.title);
+  expectNotToSee('Sweep the yard');
+
+  jest.setSystemTime(new Date('2027-03-02T00:00:00Z'));
+  await waitForPoll();
+
+  expectToSee('Due: Today', 'Sweep the yard');
+  expectNotToSee(task.title);
 });
 
 test('a poll leaves the day that was picked in an open sheet', async () => {

@@ -1,9 +1,8 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { startOfDay } from 'date-fns/startOfDay';
 import { Fragment, useState } from 'react';
 import { dayText } from '../../format/dates';
 import { foldProgress } from '../../format/events';
-import { useClock } from '../../hooks/useClock';
+import { useToday } from '../../hooks/useClock';
 import { useMe } from '../../store/profile';
 import { LinkButton } from '../ui/Button';
 import { Stack } from '../ui/Layout';
@@ -15,7 +14,7 @@ const ENTRIES_AT_A_TIME = 40;
 
 export function ActivityLog({ log, query }) {
   const me = useMe();
-  const today = useClock((now) => startOfDay(now).getTime());
+  const today = useToday();
   const [limit, setLimit] = useState(ENTRIES_AT_A_TIME);
   const entries = foldProgress(log.events);
 

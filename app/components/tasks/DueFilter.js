@@ -1,56 +1,57 @@
 import { addDays } from 'date-fns/addDays';
-import { endOfDay } from 'date-fns/endOfDay';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
-import { startOfDay } from 'date-fns/startOfDay';
 import { dateText } from '../../format/dates';
 import { setFilters } from '../../store/listFilters';
 import { MomentTile } from '../pickers/MomentTile';
 import { Row } from '../ui/Layout';
 import { Pill, PillGroup } from '../ui/Pill';
 
-const CUSTOM = 'Choose dates';
-const DAYS_AHEAD = { Today: 0, 'Next 7 days': 6, [CUSTOM]: 30 };
+const DAYS_AHEAD = { Today: 0, 'Next 7 days': 6 };
+const SUGGESTED_DAYS = 30;
 
-const setRange = (preset, first, last) =>
-  setFilters({
-    due: {
-      preset,
-      title: preset === CUSTOM ? `${dateText(first)} to ${dateText(last)}` : preset,
-      from: startOfDay(first).toISOString(),
-      to: endOfDay(last).toISOString(),
-    },
-  });
+const between = (first, last) => ({
+  title: `${dateText(first)} to ${dateText(last)}`,
+  first,
+  last,
+});
 
-const startToday = (preset) =>
-  setRange(preset, new Date(), addDays(new Date(), DAYS_AHEAD[preset]));
+const setDue = (due) => setFilters({ due });
+
+const Choice = ({ title, on, rangeOf }) => (
+  <Pill role="checkbox" title={title} on={on} onPress={() => setDue(on ? null : rangeOf())} />
+);
 
 export const DueFilter = ({ due }) => (
   <>
     <PillGroup label="Due">
-      {Object.keys(DAYS_AHEAD).map((preset) => (
-        <Pill
-          key={preset}
-          role="checkbox"
-          title={preset}
-          on={due?.preset === preset}
-          onPress={() => (due?.preset === preset ? setFilters({ due: null }) : startToday(preset))}
+      {Object.entries(DAYS_AHEAD).map(([title, daysAhead]) => (
+        <Choice
+          key={title}
+          title={title}
+          on={due?.title === title}
+          rangeOf={() => ({ title, daysAhead })}
         />
       ))}
+      <Choice
+        title="Choose dates"
+        on={due?.first}
+        rangeOf={() => between(new Date(), addDays(new Date(), SUGGESTED_DAYS))}
+      />
     </PillGroup>
-    {due?.preset === CUSTOM && (
+    {due?.first && (
       <Row wrap>
         <MomentTile
           label="Due from"
           mode="date"
-          value={new Date(due.from)}
-          onChange={(day) => setRange(CUSTOM, day, max([day, due.to]))}
+          value={due.first}
+          onChange={(day) => setDue(between(day, max([day, due.last])))}
         />
         <MomentTile
           label="Due until"
           mode="date"
-          value={new Date(due.to)}
-          onChange={(day) => setRange(CUSTOM, min([day, due.from]), day)}
+          value={due.last}
+          onChange={(day) => setDue(between(min([day, due.first]), day))}
         />
       </Row>
     )}
