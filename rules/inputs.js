@@ -7,6 +7,8 @@ import { countCharacters } from './text.js';
 export const CODE_DIGITS = 8;
 export const CODE_MINUTES = 10;
 export const PASSWORD_MIN = 15;
+/** For this long after signing in, a password can be set without the current one. */
+export const RECENT_SIGN_IN_MINUTES = 10;
 
 // PostgreSQL cannot store NUL, and half of a surrogate pair has no UTF-8 form.
 const isStorable = (text) => !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);

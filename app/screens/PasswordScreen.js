@@ -1,4 +1,4 @@
-import { CODE_MINUTES, INPUTS, PASSWORD_MIN } from '../../rules/inputs.js';
+import { INPUTS, PASSWORD_MIN, RECENT_SIGN_IN_MINUTES } from '../../rules/inputs.js';
 import { PasswordField } from '../components/auth/PasswordField';
 import { LinkButton } from '../components/ui/Button';
 import { SaveFooter } from '../components/ui/FormParts';
@@ -49,7 +49,7 @@ export function PasswordScreen({ navigation }) {
             form={form}
             name="currentPassword"
             label="Current password"
-            hint={`Forgot it? Sign in with a code, and leave this empty within ${CODE_MINUTES} minutes.`}
+            hint={`Forgot it? Sign in with a code, and leave this empty within ${RECENT_SIGN_IN_MINUTES} minutes.`}
             autoComplete="current-password"
           />
         )}

@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { RECENT_SIGN_IN_MINUTES } from '../../rules/inputs.js';
 import { isInvited } from '../../rules/people.js';
 import { OperatorError, refusedField, unauthorized } from '../errors.js';
 import { codeMessage } from '../mail/messages.js';
@@ -10,14 +11,14 @@ import { matchesPassword, storePassword } from './passwords.js';
 import { accountDisabled, endOtherSessions, endSession, startSession } from './sessions.js';
 import { createOrganization, isSetupCode, needsSetup } from './setup.js';
 
-const RECENT_SIGN_IN_MS = 10 * millisecondsInMinute;
+const RECENT_SIGN_IN_MS = RECENT_SIGN_IN_MINUTES * millisecondsInMinute;
 
 /** Sign-in comes before there is an actor, so it opens its own transactions. */
 const write = ({ database, clock }, work) =>
   database.write(null, (db) => work({ db, now: clock.now() }));
 
 export const readStatus = async ({ database, mailer }) => ({
-  needsSetup: await needsSetup(database.withoutActor),
+  needsSetup: await database.lookUp(needsSetup),
   mailEnabled: mailer.enabled,
 });
 

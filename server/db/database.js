@@ -23,7 +23,7 @@ export async function openDatabase({ databaseUrl, sqliteFile }, { migrate = fals
     engineName: databaseUrl ? 'postgres' : 'sqlite',
     /** Where the data is, fit to print: it holds no password. */
     location,
-    /** For single statements. The scoped views are empty here. */
+    /** Outside any transaction, for tools and tests. The scoped views are empty here. */
     withoutActor: db,
     /** `lookUp(work)` runs `work(db)`, which is one read with no actor, in the cheapest way. */
     lookUp,

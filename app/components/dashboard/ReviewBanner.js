@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useReviewCount } from '../../hooks/useReviewCount';
 import { openReview } from '../../navigation/destinations';
-import { IconTile } from '../ui/Avatar';
+import { IconTile } from '../ui/Tile';
 import { Banner } from '../ui/Banner';
 import { Touchable } from '../ui/Touchable';
 

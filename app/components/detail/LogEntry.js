@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { timeText } from '../../format/dates';
 import { actionOf, phraseOf } from '../../format/events';
 import { RADIUS } from '../../theme';
-import { IconTile } from '../ui/Avatar';
+import { IconTile } from '../ui/Tile';
 import { LinkButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Gradient } from '../ui/Gradient';

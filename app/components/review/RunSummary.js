@@ -5,7 +5,7 @@ import { openTask } from '../../navigation/destinations';
 import { useCache } from '../../store/cache';
 import { isUnsent, useOutbox } from '../../store/outbox';
 import { RefusedEdits } from '../sync/RefusedEdits';
-import { IconTile } from '../ui/Avatar';
+import { IconTile } from '../ui/Tile';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';

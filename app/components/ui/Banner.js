@@ -4,9 +4,8 @@ import { Gradient } from './Gradient';
 import { FILL } from './Layout';
 import { Heading, Text } from './Text';
 
-export const Banner = ({ isPageTitle, title, text, leading, trailing }) => (
+export const Banner = ({ isPageTitle, title, text, trailing }) => (
   <Gradient style={styles.banner}>
-    {leading}
     <View style={FILL}>
       {isPageTitle ? (
         <Heading level={1} tone="ink">

@@ -47,8 +47,8 @@ export function useFieldBox({ error, onFocus, onBlur } = {}) {
 }
 
 /** Puts a control's error, or else its hint, under it. */
-export const Field = ({ error, hint, style, children }) => (
-  <Stack gap={4} style={style}>
+export const Field = ({ error, hint, children }) => (
+  <Stack gap={4}>
     {children}
     {Boolean(error || hint) && (
       <Text

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { COLUMN, FLOATING_SHADOW } from '../../theme';
-import { IconTile } from './Avatar';
+import { IconTile } from './Tile';
 import { IconButton, LinkButton } from './Button';
 import { Card } from './Card';
 import { Stack } from './Layout';

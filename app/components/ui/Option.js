@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, useColors } from '../../theme';
-import { IconTile } from './Avatar';
+import { IconTile } from './Tile';
 import { Icon } from './Icon';
 import { FILL, Row } from './Layout';
 import { Sheet } from './Sheet';

@@ -4,7 +4,7 @@ import { useColors } from '../../theme';
 import { Text } from './Text';
 
 /** A percentage as a ring. Null shows a dash. */
-export function Ring({ percent, size, label, tone = 'text', bar = 'accentIcon', track = 'track' }) {
+export function Ring({ percent, size, label, tone = 'text', bar, track = 'track' }) {
   const colors = useColors();
   const strokeWidth = size / 10;
   const middle = size / 2;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../theme';
-import { IconTile } from './Avatar';
+import { IconTile } from './Tile';
 import { Icon } from './Icon';
 import { FILL, Row } from './Layout';
 import { Text } from './Text';
@@ -35,7 +35,7 @@ export function SwitchRow({ value, onChange, ...row }) {
     ? { backgroundColor: colors.brand, borderColor: colors.brand, alignItems: 'flex-end' }
     : { backgroundColor: colors.track, borderColor: colors.muted };
   const knob = (
-    <View style={[styles.track, track, row.disabled && styles.locked]}>
+    <View style={[styles.track, track]}>
       <View style={[styles.knob, { backgroundColor: value ? colors.ink : colors.muted }]} />
     </View>
   );
@@ -54,5 +54,4 @@ const styles = StyleSheet.create({
   row: { paddingVertical: 14, borderBottomWidth: 1 },
   track: { width: 48, padding: 3, borderRadius: 14, borderWidth: 1 },
   knob: { width: 20, height: 20, borderRadius: 10 },
-  locked: { opacity: 0.45 },
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useColors } from '../../theme';
-import { IconTile } from './Avatar';
+import { IconTile } from './Tile';
 import { Button } from './Button';
 import { Callout } from './Callout';
 import { Card } from './Card';
