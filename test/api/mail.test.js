@@ -6,7 +6,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { generate } from 'selfsigned';
 import { createMailer } from '../../server/mail/mailer.js';
-import { assertHas } from '../support/assertions.js';
+import { assertFails, assertHas, assertSucceeds } from '../support/assertions.js';
 import { ok } from '../support/client.js';
 import { foundOrganization, signInAs } from '../support/company.js';
 import { during, openServer, temporaryFolder } from '../support/fixtures.js';
@@ -32,12 +32,6 @@ async function trustingTheCertificate(t) {
 
 const mailTest = (env) => runCli(['mail-test', ANA], { env });
 
-async function assertMailTestFails(env, reason) {
-  const { exitCode, output } = await mailTest(env);
-  assert.equal(exitCode, 1);
-  assert.match(output, reason);
-}
-
 test('invitations and codes go out over SMTP, and typed text cannot add a header', async (t) => {
   const smtp = await during(t, startSmtpServer());
   const server = await openServer(t, { mailer: null, env: smtp.env });
@@ -58,9 +52,8 @@ for (const [way, secure] of Object.entries({ STARTTLS: false, 'TLS from the star
   test(`mail is delivered with a login over ${way}`, async (t) => {
     const smtp = await during(t, startSmtpServer({ tls, secure, login }));
 
-    const result = await mailTest({ ...smtp.env, ...(await trustingTheCertificate(t)) });
+    await assertSucceeds(mailTest({ ...smtp.env, ...(await trustingTheCertificate(t)) }));
 
-    assert.equal(result.exitCode, 0, result.output);
     assertHas(await smtp.nextTo(ANA), { from: 'doneby@example.com', encrypted: true });
   });
 }
@@ -69,23 +62,23 @@ test('a refused login is reported', async (t) => {
   const smtp = await during(t, startSmtpServer({ tls, login }));
   const SMTP_URL = smtp.env.SMTP_URL.replace('post', 'stranger');
   const env = { ...smtp.env, SMTP_URL, ...(await trustingTheCertificate(t)) };
-  await assertMailTestFails(env, /refused the login.*Wrong user name or password/);
+  await assertFails(mailTest(env), /refused the login.*Wrong user name or password/);
 });
 
 test('a login is never sent unencrypted, or to a server that cannot be trusted', async (t) => {
   const plain = await during(t, startSmtpServer({ login }));
   const untrusted = await during(t, startSmtpServer({ tls, login }));
 
-  await assertMailTestFails(plain.env, /could not be encrypted/);
-  await assertMailTestFails(untrusted.env, /certificate/);
+  await assertFails(mailTest(plain.env), /could not be encrypted/);
+  await assertFails(mailTest(untrusted.env), /certificate/);
 
   assert.deepEqual([...plain.loginAttempts, ...untrusted.loginAttempts], []);
 });
 
 test('mail-test says when mail is not set up, or its server is down', async () => {
   const SMTP_URL = `smtp://127.0.0.1:${await freePort()}`;
-  await assertMailTestFails({}, /not set up.*SMTP_URL/);
-  await assertMailTestFails({ SMTP_URL, MAIL_FROM: ANA }, /connection.*failed.*ECONNREFUSED/);
+  await assertFails(mailTest({}), /not set up.*SMTP_URL/);
+  await assertFails(mailTest({ SMTP_URL, MAIL_FROM: ANA }), /connection.*failed.*ECONNREFUSED/);
 });
 
 test('a mail server that stays silent is given up on', async (t) => {

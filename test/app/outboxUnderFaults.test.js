@@ -2,33 +2,34 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Platform } from 'react-native';
 import { ok } from '../support/client';
 import { patchTask, reloadTask } from '../support/company';
+import { createRandom } from '../support/random';
 import { leaveApp, returnToApp } from './phone/appState';
 import { network } from './phone/network';
 import { freezeProcess, killProcess, settle, startProcess, wait } from './phone/process';
 import { storage } from './phone/storage';
-import { createDice, makeRandomEdit } from './support/randomEdits';
+import { makeRandomEdit } from './support/randomEdits';
 import { isEdit, serveCompany, SERVER_URL } from './support/server';
 
 // Drives the app's stores without its screens, which would make 1,000 edits take minutes. The
 // phone belongs to an Admin with tasks of their own, who may both do and review them.
 
-const SEED = process.env.SEED ?? Platform.OS;
+const SEED = Number(process.env.SEED ?? Platform.select({ ios: 1, android: 2 }));
 const EDITS = 1000;
 
 const GOOD_LINE = ['answered'];
 const POOR_LINE = ['answered', 'answered', 'request lost', 'answer lost'];
 const DEAD_LINE = ['request lost'];
 
-const dice = createDice(SEED);
+const random = createRandom(SEED);
 const made = [];
 let app, admin, colleague, tasks, privateTasks, sharedTasks;
 let killsBetweenWrites = 0;
 
-function switchLine(fates = dice.pick([GOOD_LINE, POOR_LINE, DEAD_LINE])) {
-  network.fateOf = (request) => (isEdit(request) ? dice.pick(fates) : 'answered');
+function switchLine(fates = random.pick([GOOD_LINE, POOR_LINE, DEAD_LINE])) {
+  network.fateOf = (request) => (isEdit(request) ? random.pick(fates) : 'answered');
 }
 
-const poll = ({ id } = dice.pick(tasks)) => app.refresh(app.taskQuery(id));
+const poll = ({ id } = random.pick(tasks)) => app.refresh(app.taskQuery(id));
 
 async function launch() {
   app = startProcess(() => ({
@@ -46,12 +47,12 @@ async function launch() {
 const loadList = () => app.refresh(app.tasksQuery({}));
 
 function edit() {
-  made.push(makeRandomEdit(dice, app, admin, app.shownTask(dice.pick(tasks).id)));
+  made.push(makeRandomEdit(random, app, admin, app.shownTask(random.pick(tasks).id)));
 }
 
 async function editAsColleague() {
   await settle();
-  const task = await reloadTask(colleague, dice.pick(sharedTasks));
+  const task = await reloadTask(colleague, random.pick(sharedTasks));
   await ok(patchTask(colleague, task, { title: `Renamed after edit ${made.length}` }));
 }
 
@@ -70,7 +71,7 @@ async function restart() {
 
 async function restartBetweenWrites() {
   await settle();
-  let writesLeft = dice.below(4);
+  let writesLeft = random.between(0, 3);
   storage.afterWrite = () => {
     if (writesLeft-- > 0) return;
     killsBetweenWrites += 1;
@@ -87,13 +88,13 @@ const STEPS = [
   [40, edit],
   [30, nextTurn],
   [10, poll],
-  [6, () => wait(dice.below(3000))],
+  [6, () => wait(random.between(0, 3000))],
   [4, switchLine],
   [3, editAsColleague],
   [2, restartBetweenWrites],
   [1, restart],
   [1, leaveAndReturn],
-];
+].flatMap(([weight, step]) => Array(weight).fill(step));
 
 const idsOf = (edits, task) => edits.filter((one) => one.taskId === task.id).map(({ id }) => id);
 
@@ -110,7 +111,7 @@ test(`each of ${EDITS} edits is applied once or shown as refused (SEED=${SEED})`
   await app.signIn({ email: admin.email });
   await loadList();
 
-  while (made.length < EDITS) await dice.pickByWeight(STEPS)();
+  while (made.length < EDITS) await random.pick(STEPS)();
   switchLine(GOOD_LINE);
   await restart();
   await settle();

@@ -82,10 +82,12 @@ if (DEFAULT_ENGINE === 'postgres') {
     await cluster.pause();
     for (const admin of admins) {
       await assertRefused(admin.api.get('/health'), 503, 'unavailable');
+      await assertRefused(admin.api.get('/tasks'), 503, 'unavailable');
       await assertRefused(patchTask(admin, task, { priority: 'low' }), 503, 'unavailable');
     }
 
     await cluster.resume();
+    await ok(admins[1].api.get('/health'));
     await ok(patchTask(admins[0], task, { dueAt: iso(Date.now() + HOUR) }));
     await until(async () => (await reloadTask(admins[1], task)).reminderSent);
   });

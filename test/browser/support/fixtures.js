@@ -24,10 +24,7 @@ export const test = base.extend({
   serverOptions: [{}, { option: true }],
 
   async server({ serverOptions }, provide) {
-    const server = await startTestServer({
-      ...serverOptions,
-      env: { RATE_LIMIT: '100000', ...serverOptions.env },
-    });
+    const server = await startTestServer(serverOptions);
     await provide(server);
     await server.stop();
   },
