@@ -1,14 +1,13 @@
 import { sql } from 'kysely';
 import { OperatorError } from '../errors.js';
 import { migrateToLatest, requireLatest } from './migrate.js';
-import { postgresEngine } from './postgres.js';
-import { sqliteEngine } from './sqlite.js';
 
 /** Opens the database in `settings`. Only with `migrate` is it created or upgraded. */
 export async function openDatabase({ databaseUrl, sqliteFile }, { migrate = false } = {}) {
+  // The driver that is not used would still take memory.
   const engine = databaseUrl
-    ? postgresEngine(databaseUrl)
-    : sqliteEngine(sqliteFile, { create: migrate });
+    ? (await import('./postgres.js')).postgresEngine(databaseUrl)
+    : (await import('./sqlite.js')).sqliteEngine(sqliteFile, { create: migrate });
   const { db, location, lookUp, read, write, isUnavailable } = engine;
 
   try {

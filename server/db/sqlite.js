@@ -25,6 +25,8 @@ function connect(file, create) {
   connection.pragma('temp_store = MEMORY');
   // Copying the log back every 100 MB, not every 4, writes a busy page once instead of many times.
   connection.pragma('wal_autocheckpoint = 25000');
+  // The system caches the file too, so the driver's default of 16 MB gains little.
+  connection.pragma('cache_size = -6000');
   return connection;
 }
 
