@@ -1,9 +1,10 @@
-import { setImmediate as afterPendingRequests } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CompiledQuery, isAbortedTransactionError } from 'kysely';
 
 const SAVEPOINT = CompiledQuery.raw('savepoint one_write');
 const UNDO = CompiledQuery.raw('rollback to one_write');
 const RELEASE = CompiledQuery.raw('release one_write');
+const ENOUGH_FOR_A_COMMIT = 32;
 
 async function outcomeOf(transaction, work) {
   try {
@@ -23,7 +24,17 @@ async function outcomeOrUndo(transaction, work) {
   return outcome;
 }
 
-function inGroups(transactions, attempt) {
+/** Holds a commit back while writes keep arriving. Each takes two turns to get this far. */
+async function untilNoMoreArrive(waiting) {
+  let count = 0;
+  while (count < waiting.length && waiting.length < ENOUGH_FOR_A_COMMIT) {
+    count = waiting.length;
+    await nextTurn();
+    await nextTurn();
+  }
+}
+
+function inGroups(transactions, { gather, attempt }) {
   let waiting = [];
   let nextOutcomes;
 
@@ -39,7 +50,7 @@ function inGroups(transactions, attempt) {
 
   return async (work) => {
     const place = waiting.push(work) - 1;
-    if (place === 0) nextOutcomes = afterPendingRequests().then(runWaiting);
+    if (place === 0) nextOutcomes = gather(waiting).then(runWaiting);
     const outcome = (await nextOutcomes)[place];
     if ('error' in outcome) throw outcome.error;
     return outcome.value;
@@ -52,6 +63,9 @@ function inGroups(transactions, attempt) {
  * succeeds or fails alone, and none settles before the commit.
  */
 export const sharedTransactions = (db) => ({
-  read: inGroups(db.transaction().setAccessMode('read only'), outcomeOf),
-  write: inGroups(db.transaction(), outcomeOrUndo),
+  read: inGroups(db.transaction().setAccessMode('read only'), {
+    gather: nextTurn,
+    attempt: outcomeOf,
+  }),
+  write: inGroups(db.transaction(), { gather: untilNoMoreArrive, attempt: outcomeOrUndo }),
 });
