@@ -9,7 +9,7 @@ import { foundOrganization } from '../support/company.js';
 import { during, temporaryFolder } from '../support/fixtures.js';
 import { startServerProcess } from '../support/serverProcess.js';
 
-const { bin, dependencies } = JSON.parse(await readFile(path.join(ROOT, 'package.json')));
+const { bin, dependencies, version } = JSON.parse(await readFile(path.join(ROOT, 'package.json')));
 
 const npm = (...args) => JSON.parse(execFileSync('npm', [...args, '--json'], { cwd: ROOT }));
 
@@ -49,11 +49,12 @@ test('the package', async (t) => {
     assert.equal((await ok(admin.api.get('/org'))).name, 'Acme Ops');
   });
 
-  await t.test('serves the web app, with the scripts and fonts that it asks for', async () => {
+  await t.test('serves this version of the web app, with its scripts and fonts', async () => {
     const scripts = (await ok(server.api.get('/app/'))).match(/\/app\/[^"]+\.js/g);
     for (const script of scripts) await assertServed(script, /javascript/);
 
     const code = await Promise.all(scripts.map((script) => ok(server.api.get(script))));
+    assert.equal(code.join().match(/by when\.\W+version\W+([\d.]+)/)[1], version);
     const fonts = code.join().match(/\/app\/assets\/[^"]+\.ttf/g);
     assert.match(fonts.join(), /PlusJakartaSans/);
     for (const font of fonts) await assertServed(font, /^font\//);
