@@ -25,7 +25,15 @@ import { assertHoldsWrites, writeDuring } from './support/workload.js';
 const ENGINES = new Set(['sqlite', DEFAULT_ENGINE]);
 
 const SHORT_LIVED_TABLES = ['all_attempts', 'all_setup_codes', 'all_sign_in_codes'];
-const DERIVED_TABLE = /^all_(directory_version|task_tallies|titles|title_trigrams\w*)$/;
+const TITLE_INDEX_TABLES = [
+  'all_titles',
+  ...['', '_config', '_data', '_docsize', '_idx'].map((part) => `all_title_trigrams${part}`),
+];
+const DERIVED_TABLES = [
+  'all_directory_version',
+  'all_task_tallies',
+  ...(DEFAULT_ENGINE === 'sqlite' ? TITLE_INDEX_TABLES : []),
+];
 
 /** Every column of every copied table, the derived ones included. */
 const copiedRowsIn = (env) =>
@@ -42,8 +50,8 @@ test('each table is either in a backup or known to be left out', async (t) => {
   const names = (await database.withoutActor.introspection.getTables()).map(({ name }) => name);
 
   assert.deepEqual(
-    new Set(names.filter((name) => name.startsWith('all_') && !DERIVED_TABLE.test(name))),
-    new Set([...TABLES.map(({ baseTable }) => baseTable), ...SHORT_LIVED_TABLES])
+    new Set(names.filter((name) => name.startsWith('all_'))),
+    new Set([...TABLES.map(({ baseTable }) => baseTable), ...SHORT_LIVED_TABLES, ...DERIVED_TABLES])
   );
 });
 
