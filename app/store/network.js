@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { checkHealth } from '../api/account';
+import { stopAll } from '../platform/stopAll';
 import { createAccountStore } from './accountStore';
 
 const PROBE_MS = 5000;
@@ -32,10 +33,7 @@ export function onReconnect(listener) {
     if (gapLeft > 0) timer = setTimeout(call, gapLeft);
     else call();
   });
-  return () => {
-    unsubscribe();
-    clearTimeout(timer);
-  };
+  return stopAll([unsubscribe, () => clearTimeout(timer)]);
 }
 
 // The client reports the outcome through setOnline.
@@ -50,8 +48,5 @@ export function watchNetwork(server) {
   });
   const stopListening = NetInfo.addEventListener(probe);
   const timer = setInterval(() => useNetwork.getState().online || probe(), PROBE_MS);
-  return () => {
-    stopListening();
-    clearInterval(timer);
-  };
+  return stopAll([stopListening, () => clearInterval(timer)]);
 }

@@ -27,6 +27,7 @@ function listAssignees(context) {
 export async function readDashboard(context) {
   if (!isLeader(context.actor)) throw forbidden();
   const since = context.now - COMPLETION_WINDOW_DAYS * millisecondsInDay;
+  // `overdue` implies the upper end, but without it SQLite reads on through every later due time.
   const dueSince = { dueFrom: since, dueTo: context.now };
   const assignees = await listAssignees(context);
 

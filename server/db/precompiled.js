@@ -18,7 +18,7 @@ export function precompiled(build) {
     return statement;
   }
 
-  return async (db, values = {}) => {
+  return async (db, values) => {
     const keys = Object.keys(values);
     const { sql, parameters: slots } = statementByKeys.get(keys.join()) ?? compile(keys);
     const parameters = slots.map((key) => values[key] ?? null);

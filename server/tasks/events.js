@@ -43,7 +43,7 @@ const selectEvents = precompiled(
     from task_events where "taskId" = ${taskId} order by id`
 );
 
-/** Adds `events` to a task that was just read. */
+/** Adds `events` to a task that was just read, in place: V8 is slow to extend a spread copy. */
 export async function withEvents({ db, actor }, task) {
   task.events = await selectEvents(db, { taskId: task.id, readerId: actor.id });
   return task;

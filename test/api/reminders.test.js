@@ -4,6 +4,7 @@ import { assertHas, storedRows } from '../support/assertions.js';
 import { ok } from '../support/client.js';
 import { DAY, HOUR, iso } from '../support/clock.js';
 import { patchPerson, patchTask, reloadTask } from '../support/company.js';
+import { addCopies } from '../support/copies.js';
 import { openCompany } from '../support/fixtures.js';
 
 /** Sweeps, and gives every reminder that has been made so far. */
@@ -69,9 +70,7 @@ test('there is no reminder of submitted, closed or overdue work, or for the inac
 test('one sweep clears a backlog of hundreds', async (t) => {
   const { server, assign, clock } = await openCompany(t);
   await assign({ dueAt: iso(clock.now() + HOUR) });
-  const [task] = (await storedRows(server)).tasks;
-  const copies = Array.from({ length: 449 }, (_, index) => ({ ...task, id: `copy-${index}` }));
-  await server.database.withoutActor.insertInto('all_tasks').values(copies).execute();
+  await addCopies(server, 'Lock up', 449);
 
   assert.equal((await sweep(server)).length, 450);
 });

@@ -2,24 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { foldText } from '../../rules/text.js';
-import { newId } from '../../server/records.js';
 import { narrowSearch } from '../../server/tasks/search.js';
-import { toColumns } from '../../server/tasks/store.js';
 import { assertHas, assertSameRows, storedRows } from '../support/assertions.js';
 import { ok } from '../support/client.js';
 import { patchTask, reloadTask } from '../support/company.js';
+import { addCopies } from '../support/copies.js';
 import { openCompany } from '../support/fixtures.js';
 
 // An Admin's search goes through the title index, which takes titles in batches of 64. A Manager's
 // does not.
-
-/** Stores `count` more tasks like an existing one, faster than the API could. */
-async function addCopies(server, title, count) {
-  const [task] = (await storedRows(server)).tasks;
-  const copies = Array.from({ length: count }, () => toColumns({ ...task, id: newId(), title }));
-  await server.database.withoutActor.insertInto('all_tasks').values(copies).execute();
-  return copies;
-}
 
 async function assertFound(people, q, expected) {
   for (const { api } of people) {
